@@ -1,0 +1,41 @@
+import { flag, ownedBy, required } from '../columns.js';
+import { tableWithId, textType } from '../dialect.js';
+
+export const up = async db => {
+  const text = textType(db);
+
+  await tableWithId(db, 'listings')
+    .addColumn('officeId', 'bigint', ownedBy('offices'))
+    .addColumn('complexId', 'bigint', column =>
+      column.notNull().references('complexes.id'),
+    )
+    .addColumn('areaCm2', 'integer', required)
+    .addColumn('rooms', 'integer', required)
+    .addColumn('floor', 'integer', required)
+    .addColumn('dealType', text, required)
+    .addColumn('priceKrw', 'bigint', required)
+    .addColumn('depositKrw', 'bigint')
+    .addColumn('status', text, required)
+    .addColumn('hiddenByOperator', 'integer', flag)
+    .addColumn('tenantInPlace', 'integer')
+    .addColumn('totalFloors', 'integer')
+    .addColumn('approvalDate', text)
+    .addColumn('direction', text)
+    .addColumn('bathrooms', 'integer')
+    .addColumn('moveInDate', text)
+    .addColumn('parking', text)
+    .addColumn('maintenanceFeeKrw', 'bigint')
+    .addColumn('createdAt', text, required)
+    .addColumn('updatedAt', text, required)
+    .execute();
+  await db.schema
+    .createIndex('listingsByComplex')
+    .on('listings')
+    .column('complexId')
+    .execute();
+  await db.schema
+    .createIndex('listingsByOffice')
+    .on('listings')
+    .columns(['officeId', 'id'])
+    .execute();
+};
