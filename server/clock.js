@@ -13,4 +13,7 @@ export const createClock = fixedDate => ({
         : instant,
     ).toISOString();
   },
+  inMinutes(minutes) {
+    return new Date(Date.parse(this.now()) + minutes * 60_000).toISOString();
+  },
 });

@@ -1,21 +1,21 @@
 import { hash, randomBytes } from 'node:crypto';
 
-const HOUR_MS = 3_600_000;
-const USER_SESSION_MS = 30 * 24 * HOUR_MS;
-const OPERATOR_SESSION_MS = 12 * HOUR_MS;
+const USER_SESSION_MINUTES = 30 * 24 * 60;
+const OPERATOR_SESSION_MINUTES = 12 * 60;
 
 const hashOf = token => hash('sha256', token);
 
 // A null `userId` starts an operator's session.
 export const startSession = async (db, clock, userId) => {
   const token = randomBytes(32).toString('base64url');
-  const lifetime = userId === null ? OPERATOR_SESSION_MS : USER_SESSION_MS;
+  const lifetime =
+    userId === null ? OPERATOR_SESSION_MINUTES : USER_SESSION_MINUTES;
   await db
     .insertInto('sessions')
     .values({
       tokenHash: hashOf(token),
       userId,
-      expiresAt: new Date(Date.parse(clock.now()) + lifetime).toISOString(),
+      expiresAt: clock.inMinutes(lifetime),
     })
     .execute();
   return token;
@@ -35,3 +35,11 @@ export const findSession = (db, clock, token) =>
     .where('tokenHash', '=', hashOf(token))
     .where('expiresAt', '>', clock.now())
     .executeTakeFirst();
+
+export const signOut = async ({ server, tokenHash }, reply) => {
+  await server.db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+  reply.code(204);
+};

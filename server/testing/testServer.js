@@ -1,3 +1,4 @@
+import { setOperatorPassword } from '../accounts/operatorPassword.js';
 import { buildApp } from '../app.js';
 import { createClock } from '../clock.js';
 import { openStore } from '../db/store.js';
@@ -7,16 +8,12 @@ import { createTestStore } from './testStore.js';
 export const TODAY = '2026-08-21';
 export const OPERATOR_PASSWORD = 'operator test password';
 
-const movableClock = () => {
-  let clock = createClock(TODAY);
-  return {
-    today: () => clock.today(),
-    now: () => clock.now(),
-    moveTo: date => {
-      clock = createClock(date);
-    },
-  };
-};
+const movableClock = () => ({
+  ...createClock(TODAY),
+  moveTo(date) {
+    Object.assign(this, createClock(date));
+  },
+});
 
 // The real server on an empty store. `t.after` closes it: pass a test's
 // context, or `{ after }` from node:test to share one across a file.
@@ -32,6 +29,7 @@ export const startTestServer = async (t, { env, sample, beforeReady } = {}) => {
   const settings = readSettings(fullEnv);
   const location = realStoreLocation(settings);
   const db = await openStore(location);
+  await setOperatorPassword(db, settings.operatorPassword);
   const clock = movableClock();
   const app = buildApp({ db, location, clock, settings, sample });
   t.after(async () => {
