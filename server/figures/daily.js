@@ -1,0 +1,1 @@
+export { refreshFigures as default } from './refreshFigures.js';

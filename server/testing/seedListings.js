@@ -1,0 +1,32 @@
+import { toCm2 } from '../../domain/area.js';
+import { listingsChanged } from '../figures/storeFigures.js';
+
+// By default an active sale of 84 m² on floor 10 for 450M, posted just now.
+// Its figures come from the deals seeded so far.
+export const seedListing = (
+  { db, clock },
+  office,
+  complex,
+  { areaM2 = 84, ...fields } = {},
+) =>
+  db.transaction().execute(async trx => {
+    const listing = await trx
+      .insertInto('listings')
+      .values({
+        officeId: office.id,
+        complexId: complex.id,
+        areaCm2: toCm2(areaM2),
+        rooms: 3,
+        floor: 10,
+        dealType: 'sale',
+        priceKrw: 450_000_000,
+        status: 'active',
+        createdAt: clock.now(),
+        updatedAt: clock.now(),
+        ...fields,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await listingsChanged(trx, clock, [listing.id]);
+    return listing;
+  });
