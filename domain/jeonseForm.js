@@ -1,0 +1,27 @@
+import { object } from 'yup';
+import { bilingual } from './fieldMessages.js';
+import {
+  amountField,
+  areaField,
+  flagField,
+  priceField,
+  REQUIRED,
+  textField,
+} from './fields.js';
+import { DEFECTS } from './jeonse.js';
+
+const MAX_KEY_LENGTH = 200;
+
+export const jeonseCheckForm = object({
+  addressKey: textField(MAX_KEY_LENGTH).required(
+    bilingual(
+      'Search for the address and choose it from the list',
+      '주소를 검색한 뒤 목록에서 선택해 주세요',
+    ),
+  ),
+  areaM2: areaField().required(REQUIRED),
+  depositKrw: priceField().required(REQUIRED),
+  unitKey: textField(MAX_KEY_LENGTH).nullable(),
+  seniorClaimsKrw: amountField().nullable(),
+  ...Object.fromEntries(DEFECTS.map(name => [name, flagField().nullable()])),
+});
