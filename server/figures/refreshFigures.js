@@ -20,12 +20,16 @@ const refreshBatch = async (trx, clock, { complexIds, after, stale }) => {
   const version = await bumpVersion(trx, 'listings');
   const listings = await selectWithStoredFigures(trx)
     .$if(Boolean(complexIds), query =>
-      query.where('complexId', 'in', complexIds),
+      query.where('listings.complexId', 'in', complexIds),
     )
     .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('complexId', 'id'), '>', tuple(after.complexId, after.id)),
+      eb(
+        refTuple('listings.complexId', 'id'),
+        '>',
+        tuple(after.complexId, after.id),
+      ),
     )
-    .orderBy('complexId')
+    .orderBy('listings.complexId')
     .orderBy('id')
     .limit(LISTINGS_PER_BATCH)
     .execute();

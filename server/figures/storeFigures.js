@@ -19,7 +19,8 @@ export const selectWithStoredFigures = db =>
   db
     .selectFrom('listings')
     .leftJoin('listingFigures', 'listingId', 'id')
-    .select(['id', 'complexId', 'dealType', 'areaCm2', 'floor', 'priceKrw'])
+    .select(['id', 'listings.complexId'])
+    .select(['dealType', 'areaCm2', 'floor', 'priceKrw'])
     .select(FIGURES);
 
 // Recomputes rows of that query. Writes those whose figures differ, and those
