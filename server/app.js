@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 import { enforceAccess } from './http/access.js';
 import { notFound, sendError } from './http/errors.js';
 import { enforceForms } from './http/forms.js';
+import { publishOpenApi } from './http/openapi.js';
 import { pages } from './http/pages.js';
 import { watchVersions } from './db/versions.js';
 import { fromEachSubject } from './subjects.js';
@@ -17,6 +18,7 @@ const api = async app => {
   });
   enforceAccess(app);
   enforceForms(app);
+  await publishOpenApi(app);
   app.addHook('onSend', async (request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
     // A caller's next read must show their own write, without waiting for a poll.

@@ -27,6 +27,8 @@ export const officeNotVerified = () =>
 export const notFound = what =>
   new ApiError(404, 'not_found', `${what} not found`);
 
+export const serverError = () => new ApiError(500, 'server_error', 'The server failed; try again');
+
 const CODE_BY_STATUS = {
   404: 'not_found',
   413: 'too_large',
@@ -63,7 +65,7 @@ const asApiError = error => {
         'disk_full',
         "The server's disk is full, so nothing was saved",
       )
-    : new ApiError(500, 'server_error', 'The server failed; try again');
+    : serverError();
 };
 
 export const sendError = (error, request, reply) => {
