@@ -27,7 +27,8 @@ export const officeNotVerified = () =>
 export const notFound = what =>
   new ApiError(404, 'not_found', `${what} not found`);
 
-export const serverError = () => new ApiError(500, 'server_error', 'The server failed; try again');
+export const serverError = () =>
+  new ApiError(500, 'server_error', 'The server failed; try again');
 
 const CODE_BY_STATUS = {
   404: 'not_found',

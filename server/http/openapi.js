@@ -30,7 +30,10 @@ const describeRoute = ({ schema, url, route: { config } }) => ({
     description: `Caller: ${CALLERS[config.access]}`,
     security: config.access === 'guest' ? [] : [{ bearer: [] }],
     ...(config.form && { body: convertSchema(config.form) }),
-    response: { '2xx': { description: 'Done.', type: 'object' }, '4xx': REFUSAL },
+    response: {
+      '2xx': { description: 'Done.', type: 'object' },
+      '4xx': REFUSAL,
+    },
   },
 });
 
@@ -38,13 +41,18 @@ export const publishOpenApi = async api => {
   await api.register(swagger, {
     openapi: {
       info: { title: 'Real Estate Listing Analyzer', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: describeRoute,
   });
   api.get(
     '/openapi.json',
-    { config: { access: 'guest' }, schema: { summary: 'This API as an OpenAPI document' } },
+    {
+      config: { access: 'guest' },
+      schema: { summary: 'This API as an OpenAPI document' },
+    },
     async () => api.swagger(),
   );
 };
