@@ -6,6 +6,7 @@ export const MIN_COMPARABLES = 3;
 export const BARGAIN_PCT = 5;
 export const SUSPICIOUS_PCT = 40;
 export const LISTING_LIFE_DAYS = 90;
+export const HIGHEST_LOW_FLOOR = 3;
 export const AREA_TOLERANCE_CM2 = 30_000;
 
 export const comparablePeriod = today => ({
@@ -32,13 +33,20 @@ export const tallyOf = sales => ({
 export const averageOf = ({ count, sumKrw }) =>
   count < MIN_COMPARABLES ? null : Math.round(sumKrw / count);
 
+// The discount in percent, times the tally's sum.
+const scaledGap = (priceKrw, { count, sumKrw }) =>
+  (BigInt(sumKrw) - BigInt(priceKrw) * BigInt(count)) * 100n;
+
+export const wholePctUnder = (priceKrw, tally) =>
+  Number(scaledGap(priceKrw, tally) / BigInt(tally.sumKrw));
+
 export const discountOf = (priceKrw, tally) => {
   const averageKrw = averageOf(tally);
   if (averageKrw === null) {
     return { averageKrw, discountPct: null, bargain: false, checkPrice: false };
   }
   const sum = BigInt(tally.sumKrw);
-  const gap = (sum - BigInt(priceKrw) * BigInt(tally.count)) * 100n;
+  const gap = scaledGap(priceKrw, tally);
   return {
     averageKrw,
     discountPct: Number(gap) / tally.sumKrw,

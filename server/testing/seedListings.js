@@ -1,5 +1,6 @@
 import { toCm2 } from '../../domain/area.js';
 import { listingsChanged } from '../figures/storeFigures.js';
+import { seedComplex, seedDeals } from './seedPlaces.js';
 
 // By default an active sale of 84 m² on floor 10 for 450M, posted just now.
 // Its figures come from the deals seeded so far.
@@ -30,3 +31,14 @@ export const seedListing = (
     await listingsChanged(trx, clock, [listing.id]);
     return listing;
   });
+
+// A complex with three recent sales of 84 m² that average 500M.
+export const seedTradedComplex = async (server, fields) => {
+  const complex = await seedComplex(server, fields);
+  await seedDeals(
+    server,
+    complex,
+    [490, 500, 510].map(millions => ({ priceKrw: millions * 1_000_000 })),
+  );
+  return complex;
+};

@@ -1,0 +1,69 @@
+import TinyQueue from 'tinyqueue';
+import { EAST_STEP, holds, overlaps } from './grid.js';
+import { byRank } from './quadtree.js';
+
+const byBestEntry = (a, b) => b.key - a.key || byRank(a.best, b.best);
+
+// The best `limit` entries in a box, after the rank `after` if there is one.
+// The queue holds nodes, and leaves read up to `at`, by the best left in each.
+export const bestEntries = (root, { box, filter, after, limit }) => {
+  const found = [];
+  const queue = new TinyQueue([], byBestEntry);
+  const offer = node => {
+    if (overlaps(box, node) && filter.mayHold(node)) {
+      queue.push({ key: node.key, best: node.best, node, at: 0 });
+    }
+  };
+
+  offer(root);
+  while (queue.length && found.length < limit) {
+    const { best, node, at } = queue.pop();
+    if (node.children) {
+      node.children.forEach(offer);
+      continue;
+    }
+    if (
+      holds(box, best) &&
+      filter.passes(best) &&
+      (!after || byRank(after, best) < 0)
+    ) {
+      found.push(best);
+    }
+    if (at + 1 < node.count) {
+      const next = node.entries[at + 1];
+      queue.push({ key: next.key, best: next, node, at: at + 1 });
+    }
+  }
+  return found;
+};
+
+const gap = (value, low, high) => Math.max(low - value, 0, value - high);
+
+export const nearestEntries = (root, { x, y, filter, limit }) => {
+  const found = [];
+  const queue = new TinyQueue([], (a, b) => a.distance - b.distance);
+  const offer = (item, dx, dy) =>
+    queue.push({ ...item, distance: Math.hypot(dx * EAST_STEP, dy) });
+
+  offer({ node: root }, 0, 0);
+  while (queue.length && found.length < limit) {
+    const nearest = queue.pop();
+    if (nearest.entry) {
+      found.push(nearest.entry);
+      continue;
+    }
+    nearest.node.children
+      ?.filter(filter.mayHold)
+      .forEach(node =>
+        offer(
+          { node },
+          gap(x, node.west, node.east),
+          gap(y, node.south, node.north),
+        ),
+      );
+    nearest.node.entries
+      ?.filter(filter.passes)
+      .forEach(entry => offer({ entry }, entry.x - x, entry.y - y));
+  }
+  return found;
+};

@@ -1,0 +1,142 @@
+import { PROPERTY_TYPES } from '../../domain/fields.js';
+import { invalidInput } from '../http/errors.js';
+import { pageOf, pageQuery, readCursor } from '../http/paging.js';
+import { fields, oneOf } from '../http/schemas.js';
+import { listBody } from './bargainIndex.js';
+import { entryFilter } from './entryFilter.js';
+import { followListings } from './followListings.js';
+import { toX, toY } from './grid.js';
+import { pinsIn } from './pins.js';
+import { rankOf } from './quadtree.js';
+import { bestEntries, nearestEntries } from './rankedEntries.js';
+
+const between = (type, minimum, maximum) => ({ type, minimum, maximum });
+
+const filterQuery = {
+  type: oneOf(PROPERTY_TYPES),
+  rank: { ...oneOf(['average', 'today']), default: 'average' },
+  minPriceKrw: between('integer', 0, Number.MAX_SAFE_INTEGER),
+  maxPriceKrw: between('integer', 0, Number.MAX_SAFE_INTEGER),
+  minAreaM2: between('number', 0, 10_000),
+  maxAreaM2: between('number', 0, 10_000),
+  minDiscountPct: between('integer', 0, 100),
+  noLowFloors: { type: 'boolean' },
+  noTenant: { type: 'boolean' },
+};
+
+const bbox = {
+  type: 'string',
+  maxLength: 120,
+  description: 'west,south,east,north',
+};
+
+const clamp = (value, limit) => Math.max(-limit, Math.min(limit, value));
+
+// A map zoomed far out reports edges beyond the world's, so those are cut off.
+const readBox = text => {
+  const edges = text.split(',').map(edge => (edge.trim() ? Number(edge) : NaN));
+  const [west, south, east, north] = edges;
+  if (edges.length !== 4 || !(west <= east && south <= north)) {
+    throw invalidInput({ bbox: 'Give four numbers: west,south,east,north' });
+  }
+  if (south > 90) {
+    throw invalidInput({ bbox: 'Give each longitude before its latitude' });
+  }
+  return {
+    west: toX(clamp(west, 180)),
+    south: toY(clamp(south, 90)),
+    east: toX(clamp(east, 180)),
+    north: toY(clamp(north, 90)),
+  };
+};
+
+const sendList = (reply, page) => {
+  reply.type('application/json; charset=utf-8');
+  return listBody(page);
+};
+
+export default async app => {
+  const currentIndex = followListings(app);
+
+  const route = (url, { summary, query, required }, answer) =>
+    app.get(
+      url,
+      {
+        config: { access: 'guest' },
+        schema: {
+          summary,
+          querystring: fields({ ...query, ...filterQuery }, required),
+        },
+      },
+      async (request, reply) => {
+        const { rank, type } = request.query;
+        return answer(
+          (await currentIndex()).tree(rank, type),
+          request.query,
+          reply,
+        );
+      },
+    );
+
+  route(
+    '/map/listings',
+    {
+      summary: 'Bargains in a box, best first',
+      query: { bbox, ...pageQuery },
+      required: ['bbox'],
+    },
+    (tree, query, reply) => {
+      const cursor = readCursor(query.cursor, ['number', 'integer']);
+      const entries = bestEntries(tree, {
+        box: readBox(query.bbox),
+        filter: entryFilter(query),
+        after: cursor && rankOf(...cursor),
+        limit: query.limit + 1,
+      });
+      return sendList(
+        reply,
+        pageOf(entries, query.limit, entry => [entry.pct, entry.id]),
+      );
+    },
+  );
+
+  route(
+    '/map/pins',
+    {
+      summary: 'Pins and clusters of the bargains in a box, and their total',
+      query: {
+        bbox,
+        width: { ...between('integer', 1, 10_000), default: 390 },
+      },
+      required: ['bbox'],
+    },
+    (tree, query) =>
+      pinsIn(tree, {
+        box: readBox(query.bbox),
+        filter: entryFilter(query),
+        width: query.width,
+      }),
+  );
+
+  route(
+    '/map/nearest',
+    {
+      summary: 'The bargains nearest to a position',
+      query: {
+        lat: between('number', -90, 90),
+        lng: between('number', -180, 180),
+        limit: pageQuery.limit,
+      },
+      required: ['lat', 'lng'],
+    },
+    (tree, query, reply) => {
+      const items = nearestEntries(tree, {
+        x: toX(query.lng),
+        y: toY(query.lat),
+        filter: entryFilter(query),
+        limit: query.limit,
+      });
+      return sendList(reply, { items, next: null });
+    },
+  );
+};
