@@ -1,15 +1,15 @@
 // Whether a jeonse deposit is likely to come back, by HUG's standard.
+import { MILLION, toMillionths } from './rates/percent.js';
 
 // Faults on the title or the building ledger. Any one rules out a guarantee.
 export const DEFECTS = ['titleEncumbered', 'illegalBuilding', 'nonResidential'];
 
 export const SAFE_PCT = 80;
 
-// Amounts are worked in millionths of a won, so that three percentages in a
-// row leave nothing to round.
-const SCALE = 1_000_000n;
+// Amounts are scaled up so that three percentages in a row leave nothing to round.
+const SCALE = MILLION * MILLION * MILLION;
 const exact = krw => BigInt(krw) * SCALE;
-const share = (amount, pct) => (amount * BigInt(pct)) / 100n;
+const share = (amount, pct) => (amount * toMillionths(pct)) / MILLION;
 const wholeWon = amount => Math.max(0, Number(amount / SCALE));
 
 const riskOf = (exposure, limit) => {
@@ -56,7 +56,7 @@ export const assessJeonse = (facts, table) => {
     homeValueKrw: wholeWon(homeValue),
     limitKrw: wholeWon(limit),
     ceilingKrw,
-    ratio: Number(exposure) / Number(limit),
+    ratio: Number((exposure * SCALE) / limit) / Number(SCALE),
     risk: defects.length > 0 ? 'danger' : riskOf(exposure, limit),
     guarantee: guaranteeOf(refusals, typeof seniorClaimsKrw === 'number'),
     refusals,
@@ -68,7 +68,7 @@ export const assessJeonse = (facts, table) => {
 // The same check once HUG makes its announced cut; null if none is pending.
 export const assessAfterCut = (facts, table) => {
   const coverPct = table.plannedCoverPct;
-  if (coverPct >= table.coverPct) {
+  if (coverPct === null || coverPct >= table.coverPct) {
     return null;
   }
   const { limitKrw, ratio, risk, guarantee } = assessJeonse(facts, {

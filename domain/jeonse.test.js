@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 import { assessAfterCut, assessJeonse, DEFECTS, ratioText } from './jeonse.js';
 import { jeonseCheckForm } from './jeonseForm.js';
-import {
-  DEFAULT_GUARANTEE_TABLE as TABLE,
-  guaranteeTableForm,
-} from './jeonseTable.js';
+import { guarantee as standard } from './jeonseTable.js';
 import { matchingArea } from './jeonseUnits.js';
 
+const TABLE = standard.editions[0].values;
 const M = 1_000_000;
 const LEVELS = ['safe', 'caution', 'danger'];
 const HOME = { assessedKrw: 200 * M, capitalArea: true };
@@ -76,8 +74,8 @@ test('a blank claims field stays unknown', () => {
 });
 
 test('a factor typed for a percentage is refused', () => {
-  expect(guaranteeTableForm.isValidSync(TABLE)).toBe(true);
-  expect(guaranteeTableForm.isValidSync({ ...TABLE, coverPct: 1 })).toBe(false);
+  expect(standard.schema.isValidSync(TABLE)).toBe(true);
+  expect(standard.schema.isValidSync({ ...TABLE, coverPct: 1 })).toBe(false);
 });
 
 test.each([

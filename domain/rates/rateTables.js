@@ -4,9 +4,11 @@ import { object } from 'yup';
 import { COST_TABLES } from '../cost/tables/index.js';
 import { bilingual } from '../fieldMessages.js';
 import { dateField, REQUIRED, textField } from '../fields.js';
+import { guarantee } from '../jeonseTable.js';
 
 export const RATE_TABLES = {
   ...COST_TABLES,
+  guarantee,
 };
 
 // Refusals that take the store to decide.
