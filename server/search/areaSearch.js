@@ -1,0 +1,75 @@
+// Regions have no position in the public files, so each is given the box around
+// its complexes. One with no placed complex is not offered.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { placeSearch } from '../textIndex/placeSearch.js';
+
+const RANK = { province: 3, district: 2, dong: 1 };
+
+const widen = (box, [west, south, east, north] = box) => [
+  Math.min(box[0], west),
+  Math.min(box[1], south),
+  Math.max(box[2], east),
+  Math.max(box[3], north),
+];
+
+const dongBoxes = (db, district) =>
+  db
+    .selectFrom('regions')
+    .innerJoin('complexes', 'dongCode', 'code')
+    .select(({ fn }) => [
+      'code',
+      fn.min('lng').as('west'),
+      fn.min('lat').as('south'),
+      fn.max('lng').as('east'),
+      fn.max('lat').as('north'),
+    ])
+    .where('parentCode', '=', district.code)
+    .where('lat', 'is not', null)
+    .groupBy('code')
+    .execute();
+
+const readRegions = async db => {
+  const regions = await db.selectFrom('regions').selectAll().execute();
+  const boxes = new Map();
+  for (const district of regions.filter(({ level }) => level === 'district')) {
+    for (const dong of await dongBoxes(db, district)) {
+      const box = [dong.west, dong.south, dong.east, dong.north];
+      for (const code of [dong.code, district.code, district.parentCode]) {
+        boxes.set(code, widen(box, boxes.get(code)));
+      }
+    }
+    await nextTurn();
+  }
+  return regions
+    .filter(({ code }) => boxes.has(code))
+    .map(({ code, level, name, fullName }) => ({
+      id: Number(code),
+      kind: level,
+      name,
+      fullName,
+      bbox: boxes.get(code),
+    }));
+};
+
+export const areaSearch = app => {
+  let areas = new Map();
+  const search = placeSearch(
+    app,
+    ['complexes', 'regions'],
+    async function* (db) {
+      const found = await readRegions(db);
+      areas = new Map(found.map(area => [area.id, area]));
+      yield found.map(area => ({
+        id: area.id,
+        regions: [area.fullName],
+        lot: '',
+        roads: [],
+        names: [area.name],
+        rank: RANK[area.kind],
+      }));
+    },
+  );
+
+  return async ({ q, limit }) =>
+    (await search(q, limit)).flatMap(({ id }) => areas.get(id) ?? []);
+};
