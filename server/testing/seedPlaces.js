@@ -69,7 +69,7 @@ export const seedComplex = async (
 // Each deal is by default a brokered sale of 84 m² on floor 10, a month ago.
 export const seedDeals = async ({ db, clock }, complex, deals) => {
   await db
-    .insertInto('deals')
+    .insertInto('dealRows')
     .values(
       deals.map(({ areaM2 = 84, ...fields }) => ({
         complexId: complex.id,

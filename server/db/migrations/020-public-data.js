@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { flag, required } from '../columns.js';
 import { tableWithId, textType } from '../dialect.js';
 
@@ -16,6 +17,13 @@ export const up = async db => {
     .createIndex('regionsByParent')
     .on('regions')
     .column('parentCode')
+    .execute();
+
+  // Each 리. Its 읍 or 면 is the dong in `regions`.
+  await db.schema
+    .createTable('villages')
+    .addColumn('code', text, column => column.primaryKey())
+    .addColumn('fullName', text, required)
     .execute();
 
   await db.schema
@@ -44,7 +52,7 @@ export const up = async db => {
     .columns(['dongCode', 'lot'])
     .execute();
 
-  await tableWithId(db, 'deals')
+  await tableWithId(db, 'dealRows')
     .addColumn('complexId', 'bigint', required)
     .addColumn('kind', text, required)
     .addColumn('dealDate', text, required)
@@ -54,11 +62,34 @@ export const up = async db => {
     .addColumn('cancelled', 'integer', flag)
     .addColumn('direct', 'integer', flag)
     .addColumn('renewal', 'integer', flag)
+    .addColumn('since', 'integer', column => column.notNull().defaultTo(0))
+    .addColumn('until', 'integer')
     .execute();
   await db.schema
     .createIndex('dealsByComplex')
-    .on('deals')
+    .on('dealRows')
     .columns(['complexId', 'kind', 'dealDate'])
+    .execute();
+  await db.schema
+    .createIndex('retiredDeals')
+    .on('dealRows')
+    .column('until')
+    .where('until', 'is not', null)
+    .execute();
+
+  // A load writes rows for the next edition, and publishes them all at once by
+  // raising the edition's number.
+  const edition = sql`coalesce((select version from versions where topic = 'edition'), 0)`;
+  await db.schema
+    .createView('deals')
+    .as(
+      db
+        .selectFrom('dealRows')
+        .select(['id', 'complexId', 'kind', 'dealDate', 'areaCm2', 'floor'])
+        .select(['priceKrw', 'cancelled', 'direct', 'renewal'])
+        .where('since', '<=', edition)
+        .where(eb => eb('until', 'is', null).or('until', '>', edition)),
+    )
     .execute();
 
   await db.schema

@@ -1,0 +1,117 @@
+// Cell values as publishers write them and as spreadsheets write them back.
+// `heading` names the column in the reason for rejecting a row.
+import { addDays, isDate } from '../../domain/dates.js';
+import { BadRow } from './problems.js';
+
+const MAX_TEXT_LENGTH = 200;
+const NOTHING = /^(|[-–—]|null|none|nan|#?n\/?a)$/i;
+const GROUPED = /^\d{1,3}([,. '’])\d{3}(\1\d{3})*$/;
+const DECIMAL = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
+const YEAR_FIRST = /^(\d{4}) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(\D|$)/;
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
+
+// A cell is a slice of a large piece of the file, and keeps all of it in memory
+// for as long as it is held. This copy does not.
+export const detached = text => Buffer.from(text).toString();
+
+export const cleanText = cell =>
+  cell
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+export const badCell = (heading, cell, expected) =>
+  new BadRow(
+    detached(`${heading} is "${cleanText(cell).slice(0, 40)}": ${expected}`),
+  );
+
+export const isEmptyCell = cell =>
+  cell === '-' || cell === '' || NOTHING.test(cell.trim());
+
+export const textCell = (cell, heading) => {
+  const text = cleanText(cell);
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw badCell(heading, cell, `over ${MAX_TEXT_LENGTH} characters long`);
+  }
+  if (text.includes('\ufffd')) {
+    throw badCell(heading, cell, 'some of its characters are damaged');
+  }
+  return isEmptyCell(text) ? '' : text;
+};
+
+// Without what a spreadsheet puts around a number: ="12", '12, ₩12, 12㎡.
+const bareNumber = cell =>
+  cleanText(cell.normalize('NFKC'))
+    .replace(/^(="|'|₩ ?)|("| ?m2)$/g, '')
+    .replace('−', '-');
+
+const numberIn = text => (DECIMAL.test(text) ? Number(text) : NaN);
+
+const toWhole = cell => {
+  if (/^\d+$/.test(cell)) {
+    return Number(cell);
+  }
+  const text = bareNumber(cell).replace(/[.,]00?$/, '');
+  return numberIn(GROUPED.test(text) ? text.replace(/\D/g, '') : text);
+};
+
+export const wholeCell = (cell, heading, min, max) => {
+  const value = toWhole(cell);
+  if (!Number.isInteger(value) || value < min || value > max) {
+    throw badCell(heading, cell, `expected a whole number, ${min} to ${max}`);
+  }
+  return value;
+};
+
+// Areas and degrees stay under 1,000, so a lone comma is a decimal mark.
+const toDecimal = cell => {
+  if (DECIMAL.test(cell)) {
+    return Number(cell);
+  }
+  const text = bareNumber(cell);
+  const [, whole, fraction] = /^(.*)[.,](\d+)$/.exec(text) ?? [];
+  return fraction && GROUPED.test(whole)
+    ? numberIn(`${toWhole(whole)}.${fraction}`)
+    : numberIn(text.replace(',', '.'));
+};
+
+export const decimalCell = (cell, heading, min, max) => {
+  const value = toDecimal(cell);
+  if (!(value >= min && value <= max)) {
+    throw badCell(heading, cell, `expected a number, ${min} to ${max}`);
+  }
+  return value;
+};
+
+// Only year-first dates are read: 01/02/2024 could be either of two days.
+export const dateCell = (cell, heading) => {
+  const text = bareNumber(cell);
+  if (/^\d{5}(\.\d+)?$/.test(text)) {
+    return addDays(SPREADSHEET_DAY_ZERO, Math.floor(text));
+  }
+  const [, year, month = '', day = ''] =
+    YEAR_FIRST.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(toWhole(text)) ?? [];
+  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  if (!isDate(date)) {
+    throw badCell(heading, cell, 'expected a date such as 2026-01-31');
+  }
+  return date;
+};
+
+// Reads each distinct text once: most columns repeat a few values endlessly.
+export const remembering = (read, capacity = 100_000) => {
+  const known = new Map();
+  return cell => {
+    let value = known.get(cell);
+    if (value === undefined) {
+      if (known.size >= capacity) {
+        known.clear();
+      }
+      const copy = detached(cell);
+      value = read(copy);
+      known.set(copy, value);
+    }
+    return value;
+  };
+};
