@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { flag, ownedBy, required } from '../columns.js';
 import { tableWithId, textType } from '../dialect.js';
 
@@ -13,7 +14,24 @@ export const up = async db => {
     .addColumn('staffCount', 'integer')
     .addColumn('foundedYear', 'integer')
     .addColumn('verified', 'integer', flag)
+    .addColumn('refusal', text)
+    .addColumn('refusalReason', text)
+    .addColumn('countedListings', 'integer')
+    .addColumn('oldestCountedUpdate', text)
     .addColumn('createdAt', text, required)
+    .execute();
+  // Anyone may apply under a number, but only one office is verified under it.
+  await db.schema
+    .createIndex('verifiedOfficesByNumber')
+    .unique()
+    .on('offices')
+    .expression(sql`replace("registrationNo", '-', '')`)
+    .where(sql.ref('verified'), '=', 1)
+    .execute();
+  await db.schema
+    .createIndex('officesByState')
+    .on('offices')
+    .columns(['verified', 'refusal', 'id'])
     .execute();
 
   await db.schema

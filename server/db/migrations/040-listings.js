@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { flag, ownedBy, required } from '../columns.js';
 import { tableWithId, textType } from '../dialect.js';
 
@@ -31,11 +32,18 @@ export const up = async db => {
   await db.schema
     .createIndex('listingsByComplex')
     .on('listings')
-    .column('complexId')
+    .columns(['complexId', 'id'])
     .execute();
+  // An office's public listings are counted from this index alone.
   await db.schema
     .createIndex('listingsByOffice')
     .on('listings')
-    .columns(['officeId', 'id'])
+    .columns(['officeId', 'id', 'status', 'hiddenByOperator', 'updatedAt'])
+    .execute();
+  await db.schema
+    .createIndex('hiddenListings')
+    .on('listings')
+    .column('id')
+    .where(sql.ref('hiddenByOperator'), '=', 1)
     .execute();
 };

@@ -1,0 +1,90 @@
+// Requests as an agent sees them, and the office's listings against one.
+import { sql } from 'kysely';
+import { isOnOffer, presentListing } from '../figures/listingQuery.js';
+import { officeNotVerified } from '../http/errors.js';
+import { selectListingsWith } from '../listings/listingReads.js';
+import { requestDongs } from '../offices/dongSets.js';
+import { pageById, pageByRank } from '../offices/listQueries.js';
+import {
+  conditionsView,
+  findLocalRequest,
+  idsInDongsOf,
+  isOpen,
+  selectRequests,
+} from './requestQuery.js';
+
+const byOffice = (table, officeId) => join =>
+  join
+    .onRef(`${table}.requestId`, '=', 'requests.id')
+    .on(`${table}.officeId`, '=', officeId);
+
+export const listOpenRequests = async (db, clock, agent, paging) => {
+  if (!agent.verified) {
+    throw officeNotVerified();
+  }
+  const { officeId } = agent;
+  // Skips each dong's years of closed requests.
+  const oldestOpenId = db
+    .selectFrom('requests')
+    .select(db.fn.min('id').as('id'))
+    .where('status', '=', 'open');
+  const { items, next } = await pageById(
+    selectRequests(db)
+      .leftJoin('requestAnswers', byOffice('requestAnswers', officeId))
+      .leftJoin('proposals', byOffice('proposals', officeId))
+      .select([
+        'requestAnswers.officeId as answeredBy',
+        'proposals.id as proposalId',
+        'proposals.status as proposalStatus',
+      ])
+      .where(
+        'requests.id',
+        'in',
+        idsInDongsOf(officeId).where('requestId', '>=', oldestOpenId),
+      )
+      .where(isOpen(clock))
+      .where('userId', '!=', agent.id),
+    'requests.id',
+    paging,
+  );
+  const requests = items.map(row => ({
+    ...conditionsView(clock, row),
+    answered: row.answeredBy !== null,
+    proposal: row.proposalId && {
+      id: row.proposalId,
+      status: row.proposalStatus,
+    },
+  }));
+  return { items: await requestDongs.addTo(db, requests), next };
+};
+
+// Each is 1 where a listing misses that condition of the request, else 0.
+const missesOf = request =>
+  Object.entries({
+    dong: sql`complexes."dongCode" in (select "dongCode" from "requestDongs" where "requestId" = ${request.id})`,
+    type: sql`complexes.type = ${request.type}`,
+    dealType: sql`"dealType" = ${request.dealType}`,
+    budget: sql`"priceKrw" between ${request.budgetMin} and ${request.budgetMax}`,
+    area: sql`"areaCm2" between ${request.areaMinCm2} and ${request.areaMaxCm2}`,
+    rooms: sql`listings.rooms >= ${request.rooms ?? 0}`,
+  }).map(([name, met]) => [name, sql`case when ${met} then 0 else 1 end`]);
+
+export const listCandidates = async (db, clock, agent, requestId, paging) => {
+  const misses = missesOf(await findLocalRequest(db, agent, requestId));
+  const { items, next } = await pageByRank(
+    selectListingsWith(db, { officeId: agent.officeId, status: 'active' })
+      .select(misses.map(([name, missed]) => missed.as(`${name}Missed`)))
+      .where(isOnOffer(clock)),
+    sql.join(
+      misses.map(([, missed]) => missed),
+      sql` + `,
+    ),
+    'listings.id',
+    paging,
+  );
+  const candidates = items.map(row => ({
+    ...presentListing(row),
+    mismatches: misses.flatMap(([name]) => (row[`${name}Missed`] ? name : [])),
+  }));
+  return { items: candidates, next };
+};

@@ -1,0 +1,97 @@
+import { expressionBuilder } from 'kysely';
+import {
+  isPublic,
+  presentListing,
+  selectListings,
+} from '../figures/listingQuery.js';
+import { notFound } from '../http/errors.js';
+import { pageById } from '../offices/listQueries.js';
+import { isOpen } from './requestQuery.js';
+
+const build = expressionBuilder();
+
+// A proposal that is still waiting when its request runs out reads as declined.
+const proposalStatusOn = clock =>
+  build
+    .case()
+    .when(
+      build.and([
+        build('proposals.status', '=', 'sent'),
+        build.not(isOpen(clock)),
+      ]),
+    )
+    .then('declined')
+    .else(build.ref('proposals.status'))
+    .end();
+
+export const selectProposals = (db, clock) =>
+  db
+    .selectFrom('proposals')
+    .innerJoin('requests', 'requests.id', 'proposals.requestId')
+    .innerJoin('offices', 'offices.id', 'proposals.officeId')
+    .select(['proposals.id', 'proposals.createdAt'])
+    .select(['requestId', 'officeId', 'listingId', 'message'])
+    .select(['offices.name', 'offices.phone', 'offices.verified'])
+    .select(proposalStatusOn(clock).as('status'));
+
+export const findProposal = (query, id) =>
+  query
+    .where('proposals.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('Proposal'));
+
+// A closed or aged listing still shows which home was meant. One that the
+// operator hid, or whose office was revoked, does not.
+const proposedListings = async (db, clock, rows) => {
+  const ids = rows.flatMap(row => row.listingId ?? []);
+  const listings = ids.length
+    ? await selectListings(db)
+        .select(where => isPublic(clock)(where).as('available'))
+        .where('listings.id', 'in', ids)
+        .where('listings.hiddenByOperator', '=', 0)
+        .execute()
+    : [];
+  return new Map(listings.map(listing => [listing.id, listing]));
+};
+
+export const presentProposals = async (db, clock, rows) => {
+  const listings = await proposedListings(
+    db,
+    clock,
+    rows.filter(row => row.verified),
+  );
+  return rows.map(({ name, phone, verified, ...proposal }) => {
+    const listing = listings.get(proposal.listingId);
+    return {
+      ...proposal,
+      office: {
+        id: proposal.officeId,
+        name,
+        phone: verified ? phone : null,
+        verified: Boolean(verified),
+      },
+      listing: listing ? presentListing(listing) : null,
+      available: Boolean(listing?.available),
+    };
+  });
+};
+
+export const readProposal = async (db, clock, id) => {
+  const row = await findProposal(selectProposals(db, clock), id);
+  const [proposal] = await presentProposals(db, clock, [row]);
+  return proposal;
+};
+
+export const listProposals = async (db, clock, user, query) => {
+  const { requestId, scope = user.verified ? 'sent' : 'received' } = query;
+  const proposals = selectProposals(db, clock).$if(Boolean(requestId), all =>
+    all.where('requestId', '=', requestId),
+  );
+  const { items, next } = await pageById(
+    scope === 'sent'
+      ? proposals.where('officeId', '=', user.officeId)
+      : proposals.where('userId', '=', user.id),
+    'proposals.id',
+    query,
+  );
+  return { items: await presentProposals(db, clock, items), next };
+};
