@@ -1,0 +1,30 @@
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { themedStyles, useColors } from '../../constants/theme';
+import { useOverlays } from '../../stores/overlays';
+import Overlays from '../overlays/Overlays';
+import Banners, { useBanners } from './Banners';
+import CoveredEdge from './CoveredEdge';
+
+// What surrounds every screen. The app draws edge to edge, where neither system
+// makes room for the keyboard, so that is done here, once.
+const AppFrame = ({ children }) => {
+  const styles = useStyles();
+  const { isDark } = useColors();
+  const banners = useBanners();
+  const hasBanner = banners.length > 0;
+  const sheetOpen = useOverlays(overlays => overlays.openSheets > 0);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <StatusBar barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'} />
+      {hasBanner && <Banners banners={banners} />}
+      <CoveredEdge edge={hasBanner && 'top'}>{children}</CoveredEdge>
+      {!sheetOpen && <Overlays />}
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+}));
+
+export default AppFrame;

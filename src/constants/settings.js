@@ -1,0 +1,1 @@
+export { apiUrl, mapboxToken } from '../../app.json';

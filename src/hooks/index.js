@@ -1,0 +1,11 @@
+export { useOffline } from '../stores/connection';
+export { useUser } from '../stores/session';
+export { useApiQuery } from './useApiQuery';
+export { useDebounced } from './useDebounced';
+export { askToDiscard, useDiscardGuard } from './useDiscardGuard';
+export { useForm } from './useForm';
+export { useFormat } from './useFormat';
+export { useIsShown } from './useIsShown';
+export { usePagedQuery } from './usePagedQuery';
+export { useSave } from './useSave';
+export { useMapboxToken, useStatus } from './useStatus';

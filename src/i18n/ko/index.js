@@ -1,0 +1,12 @@
+export { default as account } from './account.json';
+export { default as agent } from './agent.json';
+export { default as common } from './common.json';
+export { default as cost } from './cost.json';
+export { default as finder } from './finder.json';
+export { default as jeonse } from './jeonse.json';
+export { default as listing } from './listing.json';
+export { default as map } from './map.json';
+export { default as offices } from './offices.json';
+export { default as prices } from './prices.json';
+export { default as region } from './region.json';
+export { default as requests } from './requests.json';

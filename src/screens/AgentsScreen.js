@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { PaneTabs } from '../components';
+import { useFreshUser } from '../hooks/useFreshUser';
+
+const AgentsScreen = () => {
+  const { t } = useTranslation();
+  const user = useFreshUser();
+  const panes = [
+    {
+      value: 'ranking',
+      label: t('common.panes.ranking'),
+      content: null,
+    },
+    {
+      value: 'requests',
+      label: t('common.panes.requests'),
+      content: null,
+    },
+    user?.role === 'agent' && {
+      value: 'office',
+      label: t('common.panes.office'),
+      content: null,
+    },
+  ].filter(Boolean);
+  return <PaneTabs title={t('common.tabs.Agents')} panes={panes} />;
+};
+
+export default AgentsScreen;

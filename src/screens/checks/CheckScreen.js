@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { PaneTabs } from '../../components';
+
+const CheckScreen = () => {
+  const { t } = useTranslation();
+  const panes = [
+    {
+      value: 'jeonse',
+      label: t('common.panes.jeonse'),
+      content: null,
+    },
+    {
+      value: 'cost',
+      label: t('common.panes.cost'),
+      content: null,
+    },
+  ];
+  return <PaneTabs title={t('common.tabs.Check')} panes={panes} />;
+};
+
+export default CheckScreen;

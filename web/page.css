@@ -1,0 +1,33 @@
+@font-face {
+  font-family: Ionicons;
+  font-display: block;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+/* A wide window shows the app as a phone's column. The transform keeps sheets
+   and dialogs, which are fixed, inside it. */
+body {
+  max-width: 520px;
+  margin: 0 auto;
+  overflow: hidden;
+  transform: translateZ(0);
+  box-shadow: 0 0 0 1px color-mix(in srgb, CanvasText 12%, Canvas);
+  word-break: keep-all;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+/* The frame around a field shows its focus. */
+input,
+textarea {
+  outline: none;
+}
