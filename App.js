@@ -15,15 +15,19 @@ const App = () => {
 
   useEffect(watchConnection, []);
   useEffect(() => {
-    Promise.allSettled([restoreLanguage(), useSession.persist.rehydrate()]).then(
-      () => setRestored(true),
-    );
+    Promise.allSettled([
+      restoreLanguage(),
+      useSession.persist.rehydrate(),
+    ]).then(() => setRestored(true));
   }, []);
 
   return (
     <SafeAreaProvider>
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+        >
           {restored && (
             <AppFrame>
               <RootNavigator />

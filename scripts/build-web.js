@@ -11,7 +11,7 @@ const SHARED_SOURCES = ['package-lock.json', 'domain'];
 const SITES = [
   {
     name: 'app',
-    configFile: 'web/vite.config.mjs',
+    configFile: 'web/vite.config.js',
     sources: ['index.js', 'App.js', 'app.json', 'src', 'web'],
   },
 ];
@@ -20,14 +20,19 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const filesIn = path =>
   statSync(path).isDirectory()
-    ? readdirSync(path).sort().flatMap(name => filesIn(join(path, name)))
+    ? readdirSync(path)
+        .sort()
+        .flatMap(name => filesIn(join(path, name)))
     : [path];
 
 const fingerprint = paths =>
   paths
     .flatMap(filesIn)
     .filter(file => !file.endsWith('.test.js'))
-    .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
+    .reduce(
+      (hash, file) => hash.update(file).update(readFileSync(file)),
+      createHash('sha256'),
+    )
     .digest('hex');
 
 const precompress = async file => {
@@ -46,7 +51,11 @@ const buildSite = async ({ name, configFile, sources }) => {
   console.log(`Building the ${name} for the browser…`);
   const { build } = await import('vite');
   await build({ configFile, logLevel: 'warn' });
-  await Promise.all(filesIn(folder).filter(file => COMPRESSIBLE.test(file)).map(precompress));
+  await Promise.all(
+    filesIn(folder)
+      .filter(file => COMPRESSIBLE.test(file))
+      .map(precompress),
+  );
   await writeFile(stampFile, stamp);
 };
 

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import axe from 'axe-core';
 
-const AREAS = readdirSync(new URL('../../src/i18n/en', import.meta.url)).map(file => file.split('.')[0]);
+const AREAS = readdirSync(new URL('../../src/i18n/en', import.meta.url)).map(
+  file => file.split('.')[0],
+);
 const UNFINISHED_TEXT = new RegExp(
   `(?<![\\w@.-])(${AREAS.join('|')})\\.(?!csv|zip|xlsx|txt)[a-zA-Z][\\w.]*|{{\\w+}}|\\b(undefined|NaN)\\b|\\[object Object]`,
   'g',
@@ -12,16 +14,24 @@ const axeFindings = async () => {
   const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        node => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`,
+      ),
+    );
 };
 
 // Text or fields that pass the window's side, other than in a row made to slide.
 const overflowing = () => {
   const slides = element =>
-    Boolean(element) && (/auto|scroll/.test(getComputedStyle(element).overflowX) || slides(element.parentElement));
+    Boolean(element) &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      slides(element.parentElement));
   const holdsText = element =>
     element.matches('input, textarea') ||
-    [...element.childNodes].some(node => node.nodeType === Node.TEXT_NODE && node.data.trim());
+    [...element.childNodes].some(
+      node => node.nodeType === Node.TEXT_NODE && node.data.trim(),
+    );
   return [...document.body.querySelectorAll('*')]
     .filter(element => {
       const { left, right, width } = element.getBoundingClientRect();
@@ -40,15 +50,26 @@ const overflowing = () => {
 export const checkAccessibility = async page => {
   await page.evaluate(axe.source);
   // A dialog or a pressed button is judged once it has settled.
-  await page.waitForFunction(() => !document.querySelector('[aria-modal="true"]:not([role])') || document.querySelector('[role="dialog"]'));
+  await page.waitForFunction(
+    () =>
+      !document.querySelector('[aria-modal="true"]:not([role])') ||
+      document.querySelector('[role="dialog"]'),
+  );
   const words = await page.evaluate(() =>
-    [document.body.innerText, ...[...document.querySelectorAll('[aria-label]')].map(element => element.ariaLabel)].join('\n'),
+    [
+      document.body.innerText,
+      ...[...document.querySelectorAll('[aria-label]')].map(
+        element => element.ariaLabel,
+      ),
+    ].join('\n'),
   );
   assert.deepEqual(
     [
       ...(await page.evaluate(axeFindings)),
       ...(await page.evaluate(overflowing)),
-      ...(words.match(UNFINISHED_TEXT) ?? []).map(found => `untranslated: ${found}`),
+      ...(words.match(UNFINISHED_TEXT) ?? []).map(
+        found => `untranslated: ${found}`,
+      ),
     ],
     [],
   );

@@ -12,21 +12,44 @@ const FAILED_CALL = /^Failed to load resource/;
 let launching;
 after(async () => (await launching)?.close());
 
-const originOf = server => (server.app.server.listening ? server.app.listeningOrigin : server.listen());
+const originOf = server =>
+  server.app.server.listening ? server.app.listeningOrigin : server.listen();
 
 // A blank page whose addresses are relative to `server`. The test fails if the
 // page throws or logs an error.
-export const openPage = async (t, server, { language = 'en', viewport = PHONE, colorScheme = 'light', location, storage = {} } = {}) => {
+export const openPage = async (
+  t,
+  server,
+  {
+    language = 'en',
+    viewport = PHONE,
+    colorScheme = 'light',
+    location,
+    storage = {},
+  } = {},
+) => {
   launching ??= launchBrowser();
   const origin = await originOf(server);
-  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
-  const context = await (await launching).newContext({
+  const localStorage = Object.entries(storage).map(([name, value]) => ({
+    name,
+    value,
+  }));
+  const context = await (
+    await launching
+  ).newContext({
     baseURL: origin,
     locale: LOCALES[language],
     viewport,
     colorScheme,
-    geolocation: location && { latitude: location.lat, longitude: location.lng },
-    permissions: ['clipboard-read', 'clipboard-write', ...(location ? ['geolocation'] : [])],
+    geolocation: location && {
+      latitude: location.lat,
+      longitude: location.lng,
+    },
+    permissions: [
+      'clipboard-read',
+      'clipboard-write',
+      ...(location ? ['geolocation'] : []),
+    ],
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   const page = await context.newPage();
@@ -57,7 +80,11 @@ const storedSession = async (server, { token }) => {
 };
 
 // The app at /app/`path`, signed in where `user` (anything with a token) is given.
-export const openApp = async (t, server, { path = '', user, ...options } = {}) => {
+export const openApp = async (
+  t,
+  server,
+  { path = '', user, ...options } = {},
+) => {
   const storage = user && (await storedSession(server, user));
   const page = await openPage(t, server, { ...options, storage });
   await page.goto(`/app/${path}`);
@@ -65,10 +92,14 @@ export const openApp = async (t, server, { path = '', user, ...options } = {}) =
 };
 
 // Covered screens stay in the page, so these look only at what can be seen.
-export const text = (scope, words) => scope.getByText(words, { exact: true }).filter({ visible: true });
+export const text = (scope, words) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
 
-export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const field = (scope, name) =>
+  scope.getByRole('textbox', { name, exact: true });
 
-export const tab = (scope, name) => scope.getByRole('tab', { name, exact: true });
+export const tab = (scope, name) =>
+  scope.getByRole('tab', { name, exact: true });

@@ -2,11 +2,23 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { dark, light } from './colors';
 import { font } from './font';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+};
 export const radius = { badge: 8, control: 14, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_SIZE = 44;
 
-const face = (fontSize, lineHeight, weight) => ({ fontSize, lineHeight, ...font(weight) });
+const face = (fontSize, lineHeight, weight) => ({
+  fontSize,
+  lineHeight,
+  ...font(weight),
+});
 // Tabular figures also widen hyphens and spaces, so running text goes without.
 const tabular = { fontVariant: ['tabular-nums'] };
 
@@ -24,8 +36,12 @@ export const typography = StyleSheet.create({
   small: face(12, 18, 400),
 });
 
-export const cardShadow = colors => ({ boxShadow: `0 2px 8px ${colors.shadow}` });
-export const glowShadow = colors => ({ boxShadow: `0 5px 10px ${colors.glowShadow}` });
+export const cardShadow = colors => ({
+  boxShadow: `0 2px 8px ${colors.shadow}`,
+});
+export const glowShadow = colors => ({
+  boxShadow: `0 5px 10px ${colors.glowShadow}`,
+});
 
 // `ink` and `ground` name colour tokens.
 export const TONES = {

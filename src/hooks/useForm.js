@@ -12,7 +12,8 @@ export const useForm = ({ schema, onSubmit, saves = false, ...options }) => {
   const submit = async (values, form) => {
     Keyboard.dismiss();
     form.setStatus(undefined);
-    const send = () => onSubmit(schema.cast(prepareDataForValidation(values)), form);
+    const send = () =>
+      onSubmit(schema.cast(prepareDataForValidation(values)), form);
     try {
       await (saves ? runSave(send) : send());
     } catch (error) {

@@ -6,6 +6,9 @@ import { useApiQuery } from './useApiQuery';
 // application or removal changes their role.
 export const useFreshUser = () => {
   const user = useUser();
-  useApiQuery(['account'], refreshUser, { enabled: Boolean(user), meta: { persist: false } });
+  useApiQuery(['account'], refreshUser, {
+    enabled: Boolean(user),
+    meta: { persist: false },
+  });
   return user;
 };

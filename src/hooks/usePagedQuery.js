@@ -6,12 +6,16 @@ import { useIsShown } from './useIsShown';
 export const usePagedQuery = (queryKey, loadPage, options) => {
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => loadPage({ cursor: pageParam ?? undefined, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      loadPage({ cursor: pageParam ?? undefined, signal }),
     initialPageParam: null,
     getNextPageParam: page => page.next,
     subscribed: useIsShown(),
     ...options,
   });
-  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
   return { ...query, items };
 };

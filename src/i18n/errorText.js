@@ -7,5 +7,7 @@ export const errorText = error => {
   if (i18n.exists(key)) {
     return i18n.t(key, { replace: error.details });
   }
-  return error.status ? messageIn(i18n.language, error.message) : i18n.t('common.unexpected');
+  return error.status
+    ? messageIn(i18n.language, error.message)
+    : i18n.t('common.unexpected');
 };

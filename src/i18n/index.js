@@ -29,6 +29,8 @@ export const chooseLanguage = async language => {
 };
 
 export const restoreLanguage = async () =>
-  i18n.changeLanguage((await AsyncStorage.getItem(STORAGE_KEY)) ?? i18n.language);
+  i18n.changeLanguage(
+    (await AsyncStorage.getItem(STORAGE_KEY)) ?? i18n.language,
+  );
 
 export default i18n;

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useColors } from '../constants/theme';
@@ -26,7 +30,12 @@ const RootNavigator = () => {
   }, [navigation, signInAsked]);
 
   return (
-    <NavigationContainer ref={navigation} linking={linking} theme={themeOf(useColors())} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={themeOf(useColors())}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {PUSHED_SCREENS.map(({ name, component }) => (

@@ -8,11 +8,23 @@ const Tab = ({ title, icon, raised, active, onPress }) => {
   const styles = useStyles();
   const ink = active ? 'link' : 'muted';
   return (
-    <Touchable role="tab" label={title} aria-selected={active} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={active}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <View style={[styles.icon, raised && styles.raised]}>
-        <Icon name={active ? icon : `${icon}-outline`} size={active || raised ? 26 : 22} color={raised ? 'onFill' : ink} />
+        <Icon
+          name={active ? icon : `${icon}-outline`}
+          size={active || raised ? 26 : 22}
+          color={raised ? 'onFill' : ink}
+        />
       </View>
-      <AppText variant="caption" color={ink} maxFontSizeMultiplier={1.3}>{title}</AppText>
+      <AppText variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
     </Touchable>
   );
 };
@@ -47,9 +59,22 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: `0 -2px 8px ${colors.shadow}`,
   },
-  tab: { flex: 1, height: 70, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 10 },
+  tab: {
+    flex: 1,
+    height: 70,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: 10,
+  },
   icon: { height: 28, alignItems: 'center', justifyContent: 'center' },
-  raised: { width: 52, height: 52, borderRadius: radius.pill, backgroundColor: colors.fill, ...glowShadow(colors) },
+  raised: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+    ...glowShadow(colors),
+  },
 }));
 
 export default TabBar;

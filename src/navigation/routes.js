@@ -7,7 +7,16 @@ import market from './screens/market';
 import paneTabs from './screens/paneTabs';
 import prices from './screens/prices';
 
-const SCREENS = [account, cost, jeonse, listing, map, market, paneTabs, prices].flat();
+const SCREENS = [
+  account,
+  cost,
+  jeonse,
+  listing,
+  map,
+  market,
+  paneTabs,
+  prices,
+].flat();
 
 const TAB_LOOKS = {
   Map: { icon: 'map' },
@@ -18,7 +27,10 @@ const TAB_LOOKS = {
 };
 
 export const TABS = Object.entries(TAB_LOOKS).flatMap(([name, look]) =>
-  SCREENS.filter(screen => screen.name === name).map(screen => ({ ...screen, ...look })),
+  SCREENS.filter(screen => screen.name === name).map(screen => ({
+    ...screen,
+    ...look,
+  })),
 );
 
 export const PUSHED_SCREENS = SCREENS.filter(({ name }) => !TAB_LOOKS[name]);

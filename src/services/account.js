@@ -1,5 +1,26 @@
 import { useSession } from '../stores/session';
 import { api } from './api';
+import { beginSession, endSession } from './session';
+
+const leave = () => {
+  useSession.setState(({ signOuts }) => ({ signOuts: signOuts + 1 }));
+  return endSession();
+};
+
+export const signIn = form => api.post('/auth/signin', form).then(beginSession);
+
+export const signUp = form => api.post('/auth/signup', form).then(beginSession);
+
+export const resetPassword = form =>
+  api.post('/auth/reset', form).then(beginSession);
+
+export const changePassword = form => api.put('/account/password', form);
+
+// The phone is cleared even when the server cannot be told.
+export const signOut = () =>
+  api.post('/auth/signout', {}, { quiet: true }).then(leave, leave);
+
+export const deleteAccount = () => api.delete('/account').then(leave);
 
 export const refreshUser = async () => {
   const user = await api.get('/account', { quiet: true });

@@ -23,8 +23,10 @@ http.interceptors.request.use(config => {
   return config;
 });
 
-export const apiFailure = ({ code, message = code, fields, ...details }, status) =>
-  Object.assign(new Error(message), { code, status, fields, details });
+export const apiFailure = (
+  { code, message = code, fields, ...details },
+  status,
+) => Object.assign(new Error(message), { code, status, fields, details });
 
 const unreachable = () => {
   useConnection.setState({ offline: true });
@@ -34,7 +36,9 @@ const unreachable = () => {
 const exchange = async config => {
   let response;
   try {
-    response = await withIdempotencyKey(config, headers => http.request({ ...config, headers }));
+    response = await withIdempotencyKey(config, headers =>
+      http.request({ ...config, headers }),
+    );
   } catch (error) {
     if (error.code === 'ETIMEDOUT') {
       throw apiFailure({ code: 'timeout' });
@@ -55,7 +59,10 @@ const call = async config => {
   if (status < 400) {
     return data;
   }
-  if (data?.code === 'sign_in_needed' && token === useSession.getState().token) {
+  if (
+    data?.code === 'sign_in_needed' &&
+    token === useSession.getState().token
+  ) {
     if (config.quiet || !(await askToSignIn())) {
       await endSession();
     } else if (!user || user.id === useSession.getState().user.id) {
@@ -71,6 +78,7 @@ const call = async config => {
 export const api = {
   get: (url, options) => call({ ...options, method: 'get', url }),
   delete: (url, options) => call({ ...options, method: 'delete', url }),
-  post: (url, data = {}, options) => call({ ...options, method: 'post', url, data }),
+  post: (url, data = {}, options) =>
+    call({ ...options, method: 'post', url, data }),
   put: (url, data, options) => call({ ...options, method: 'put', url, data }),
 };

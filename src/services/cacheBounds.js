@@ -6,13 +6,22 @@ const MAX_PAGES = 3;
 
 const firstPages = data =>
   data?.pageParams
-    ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
+    ? {
+        pages: data.pages.slice(0, MAX_PAGES),
+        pageParams: data.pageParams.slice(0, MAX_PAGES),
+      }
     : data;
 
 // An answer whose reload failed is still the last one seen.
 const asLastSeen = ({ state, ...query }) => ({
   ...query,
-  state: { ...state, data: firstPages(state.data), status: 'success', error: null, fetchFailureReason: null },
+  state: {
+    ...state,
+    data: firstPages(state.data),
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+  },
 });
 
 export const newestFirst = queries =>
@@ -23,8 +32,11 @@ export const withinBounds = queries => {
   const kept = [];
   let room = MAX_CHARACTERS;
   for (const query of newestFirst(queries).map(asLastSeen)) {
-    const sameKind = kept.filter(({ queryKey }) => queryKey[0] === query.queryKey[0]);
-    const size = sameKind.length < MAX_PER_KIND ? JSON.stringify(query).length : Infinity;
+    const sameKind = kept.filter(
+      ({ queryKey }) => queryKey[0] === query.queryKey[0],
+    );
+    const size =
+      sameKind.length < MAX_PER_KIND ? JSON.stringify(query).length : Infinity;
     if (size <= room) {
       kept.push(query);
       room -= size;

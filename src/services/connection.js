@@ -13,7 +13,11 @@ let probing = false;
 
 // Any answer from the server ends the offline state.
 const probe = async () => {
-  if (useConnection.getState().offline && focusManager.isFocused() && !probing) {
+  if (
+    useConnection.getState().offline &&
+    focusManager.isFocused() &&
+    !probing
+  ) {
     probing = true;
     await Promise.allSettled([api.get('/health', { quiet: true })]);
     probing = false;
@@ -31,7 +35,9 @@ export const watchConnection = () => {
       probe();
     }
   });
-  const appState = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+  const appState = AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active'),
+  );
   const timer = setInterval(probe, PROBE_EVERY_MS);
 
   return () => {

@@ -2,7 +2,8 @@
 // double tap, or a retry after a time-out, creates one record.
 const unanswered = new Map();
 
-const newKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+const newKey = () =>
+  `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
 export const withIdempotencyKey = async ({ method, url, data }, send) => {
   if (method !== 'post') {

@@ -10,8 +10,14 @@ const CACHE_FORMAT = '1';
 
 const queryCache = new QueryCache({
   onSuccess: (data, { queryKey: [kind] }) => {
-    const idle = queryCache.findAll({ queryKey: [kind], type: 'inactive', fetchStatus: 'idle' });
-    newestFirst(idle).slice(MAX_IDLE_PER_KIND).forEach(query => queryCache.remove(query));
+    const idle = queryCache.findAll({
+      queryKey: [kind],
+      type: 'inactive',
+      fetchStatus: 'idle',
+    });
+    newestFirst(idle)
+      .slice(MAX_IDLE_PER_KIND)
+      .forEach(query => queryCache.remove(query));
   },
 });
 
@@ -19,7 +25,12 @@ export const queryClient = new QueryClient({
   queryCache,
   defaultOptions: {
     // Offline, a call fails at once and says so, where by default it would wait.
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      gcTime: Infinity,
+    },
   },
 });
 
@@ -29,7 +40,10 @@ const persister = createAsyncStoragePersister({
   serialize: stored =>
     JSON.stringify({
       ...stored,
-      clientState: { mutations: [], queries: withinBounds(stored.clientState.queries) },
+      clientState: {
+        mutations: [],
+        queries: withinBounds(stored.clientState.queries),
+      },
     }),
 });
 
@@ -38,7 +52,8 @@ export const persistOptions = {
   maxAge: MAX_AGE_MS,
   buster: CACHE_FORMAT,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && meta?.persist !== false,
   },
 };
 

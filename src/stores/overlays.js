@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
-export const useOverlays = create(() => ({ question: null, notice: null, openSheets: 0 }));
+export const useOverlays = create(() => ({
+  question: null,
+  notice: null,
+  openSheets: 0,
+}));
 
 // Takes { title, message?, confirmLabel, cancelLabel?, destructive? } and tells whether the user agreed.
 export const askToConfirm = wording =>
@@ -15,4 +19,5 @@ export const askToConfirm = wording =>
 
 export const notify = message => useOverlays.setState({ notice: { message } });
 
-export const notifyFailure = message => useOverlays.setState({ notice: { message, failed: true } });
+export const notifyFailure = message =>
+  useOverlays.setState({ notice: { message, failed: true } });

@@ -3,12 +3,15 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const useSession = create(
-  persist(() => ({ token: null, user: null, signInPrompt: null, signOuts: 0 }), {
-    name: 'session',
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ token, user }) => ({ token, user }),
-    skipHydration: true,
-  }),
+  persist(
+    () => ({ token: null, user: null, signInPrompt: null, signOuts: 0 }),
+    {
+      name: 'session',
+      storage: createJSONStorage(() => AsyncStorage),
+      partialize: ({ token, user }) => ({ token, user }),
+      skipHydration: true,
+    },
+  ),
 );
 
 export const useUser = () => useSession(session => session.user);
@@ -28,4 +31,5 @@ export const answerSignInPrompt = signedIn => {
   signInPrompt?.forEach(resolve => resolve(signedIn));
 };
 
-export const ensureSignedIn = async () => Boolean(useSession.getState().token) || askToSignIn();
+export const ensureSignedIn = async () =>
+  Boolean(useSession.getState().token) || askToSignIn();

@@ -14,9 +14,13 @@ export const answerCalls = (routes, { offline } = {}) => {
     const route = `${method.toUpperCase()} ${url}`;
     const call = { route, params, body: data && JSON.parse(data) };
     calls.push(call);
-    const given = route in routes ? routes[route] : refusal(404, { code: 'not_found' });
-    const answer = typeof given === 'function' ? await given({ ...call, headers }) : given;
-    return answer?.refusedWith ? { status: answer.refusedWith, data: answer.body } : { status: 200, data: answer };
+    const given =
+      route in routes ? routes[route] : refusal(404, { code: 'not_found' });
+    const answer =
+      typeof given === 'function' ? await given({ ...call, headers }) : given;
+    return answer?.refusedWith
+      ? { status: answer.refusedWith, data: answer.body }
+      : { status: 200, data: answer };
   };
   return calls;
 };

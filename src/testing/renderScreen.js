@@ -13,7 +13,12 @@ import { useSession } from '../stores/session';
 import { answerCalls } from './answerCalls';
 
 const Stack = createNativeStackNavigator();
-const STATUS = { today: '2026-08-21', sample: false, mapboxToken: null, data: {} };
+const STATUS = {
+  today: '2026-08-21',
+  sample: false,
+  mapboxToken: null,
+  data: {},
+};
 
 // On a timer, react-query's updates would land outside the test's `act`.
 notifyManager.setScheduler(queueMicrotask);
@@ -29,16 +34,30 @@ export const renderScreen = async (
   useSession.setState({ user, token: user && 'token', signInPrompt: null });
   useConnection.setState({ offline });
   await i18n.changeLanguage(language);
-  const calls = answerCalls({ 'GET /status': STATUS, 'GET /account': user, ...routes }, { offline });
+  const calls = answerCalls(
+    { 'GET /status': STATUS, 'GET /account': user, ...routes },
+    { offline },
+  );
   const navigations = [];
 
   render(
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <AppFrame>
-          <NavigationContainer onUnhandledAction={({ type, payload }) => navigations.push({ name: payload?.name ?? type, params: payload?.params })}>
+          <NavigationContainer
+            onUnhandledAction={({ type, payload }) =>
+              navigations.push({
+                name: payload?.name ?? type,
+                params: payload?.params,
+              })
+            }
+          >
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Subject" component={Component} initialParams={params} />
+              <Stack.Screen
+                name="Subject"
+                component={Component}
+                initialParams={params}
+              />
             </Stack.Navigator>
           </NavigationContainer>
         </AppFrame>

@@ -1,1 +1,2 @@
-export const deviceLocale = () => new Intl.DateTimeFormat().resolvedOptions().locale;
+export const deviceLocale = () =>
+  new Intl.DateTimeFormat().resolvedOptions().locale;

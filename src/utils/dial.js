@@ -6,4 +6,6 @@ export const telUrl = phone => `tel:${phone.replace(/[^\d+]/g, '')}`;
 
 // A tablet may have no dialer; the number is then shown.
 export const dial = phone =>
-  Linking.openURL(telUrl(phone)).catch(() => notifyFailure(i18n.t('common.cannotDial', { phone })));
+  Linking.openURL(telUrl(phone)).catch(() =>
+    notifyFailure(i18n.t('common.cannotDial', { phone })),
+  );

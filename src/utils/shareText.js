@@ -3,4 +3,6 @@ import i18n from '../i18n';
 import { notifyFailure } from '../stores/overlays';
 
 export const shareText = message =>
-  Share.share({ message }).catch(() => notifyFailure(i18n.t('common.cannotShare')));
+  Share.share({ message }).catch(() =>
+    notifyFailure(i18n.t('common.cannotShare')),
+  );

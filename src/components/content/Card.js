@@ -9,7 +9,13 @@ const Card = ({ style, ...props }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  card: { gap: space.sm, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.card, ...cardShadow(colors) },
+  card: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    ...cardShadow(colors),
+  },
 }));
 
 export default Card;

@@ -9,9 +9,17 @@ const FigureTiles = ({ figures }) => {
     <View style={styles.tiles}>
       {figures.map(({ label, value, caption }) => (
         <View key={label} accessible style={styles.tile}>
-          <AppText variant="cardTitle" color="link" align="center">{value}</AppText>
-          <AppText variant="caption" color="soft" align="center">{label}</AppText>
-          {Boolean(caption) && <AppText variant="small" color="soft" align="center">{caption}</AppText>}
+          <AppText variant="cardTitle" color="link" align="center">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="soft" align="center">
+            {label}
+          </AppText>
+          {Boolean(caption) && (
+            <AppText variant="small" color="soft" align="center">
+              {caption}
+            </AppText>
+          )}
         </View>
       ))}
     </View>

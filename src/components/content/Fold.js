@@ -5,7 +5,14 @@ import Card from './Card';
 import MenuRow from './MenuRow';
 
 // A card that opens. `forceOpen` holds it open, as when a field inside has an error.
-const Fold = ({ title, caption, icon, startOpen = false, forceOpen, children }) => {
+const Fold = ({
+  title,
+  caption,
+  icon,
+  startOpen = false,
+  forceOpen,
+  children,
+}) => {
   const [opened, setOpened] = useState(startOpen);
   if (forceOpen && !opened) {
     setOpened(true);

@@ -9,10 +9,21 @@ const Section = ({ title, icon, caption, action, style, children }) => (
     <View>
       <Row>
         {icon && <Icon name={icon} color="link" />}
-        <AppText role="heading" aria-level={2} variant="section" style={styles.title}>{title}</AppText>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="section"
+          style={styles.title}
+        >
+          {title}
+        </AppText>
         {action}
       </Row>
-      {Boolean(caption) && <AppText variant="small" color="muted">{caption}</AppText>}
+      {Boolean(caption) && (
+        <AppText variant="small" color="muted">
+          {caption}
+        </AppText>
+      )}
     </View>
     {children}
   </View>

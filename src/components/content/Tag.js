@@ -7,15 +7,26 @@ import Row from './Row';
 const Tag = ({ title, tone = 'neutral', icon = TONES[tone].icon }) => {
   const { ink, ground } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: useColors()[ground] }]}>
+    <Row
+      gap="xs"
+      style={[styles.tag, { backgroundColor: useColors()[ground] }]}
+    >
       {icon && <Icon name={icon} size={13} color={ink} />}
-      <AppText variant="caption" color={ink} style={styles.title}>{title}</AppText>
+      <AppText variant="caption" color={ink} style={styles.title}>
+        {title}
+      </AppText>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  tag: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.badge },
+  tag: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+  },
   title: { flexShrink: 1 },
 });
 

@@ -17,8 +17,20 @@ const BareInput = ({ style, ...props }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0, fontSize: 16, color: colors.text, ...font(400) },
-  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    fontSize: 16,
+    color: colors.text,
+    ...font(400),
+  },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
 }));
 
 export default BareInput;

@@ -1,5 +1,12 @@
 import { ActivityIndicator } from 'react-native';
-import { glowShadow, radius, space, themedStyles, TOUCH_SIZE, useColors } from '../../constants/theme';
+import {
+  glowShadow,
+  radius,
+  space,
+  themedStyles,
+  TOUCH_SIZE,
+  useColors,
+} from '../../constants/theme';
 import AppText from './AppText';
 import Gradient from './Gradient';
 import Icon from './Icon';
@@ -15,7 +22,17 @@ const INKS = {
   deleteText: 'danger',
 };
 
-const Button = ({ title, label = title, variant = 'primary', icon, compact, busy, disabled, style, ...props }) => {
+const Button = ({
+  title,
+  label = title,
+  variant = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[variant];
@@ -30,7 +47,12 @@ const Button = ({ title, label = title, variant = 'primary', icon, compact, busy
       {variant === 'primary' && <Gradient />}
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && <Icon name={icon} size={18} color={ink} />}
-      <AppText variant={compact ? 'strong' : 'cardTitle'} color={ink} align="center" style={styles.title}>
+      <AppText
+        variant={compact ? 'strong' : 'cardTitle'}
+        color={ink}
+        align="center"
+        style={styles.title}
+      >
         {title}
       </AppText>
     </Touchable>

@@ -6,16 +6,34 @@ import Touchable from './Touchable';
 
 // Phones say that a chosen button is selected, and browsers that it is pressed.
 const stateOf = (role, selected) =>
-  role ? { 'aria-checked': selected } : { 'aria-pressed': selected, accessibilityState: { selected } };
+  role
+    ? { 'aria-checked': selected }
+    : { 'aria-pressed': selected, accessibilityState: { selected } };
 
-const Chip = ({ title, label = title, selected, icon, trailingIcon, role, ...props }) => {
+const Chip = ({
+  title,
+  label = title,
+  selected,
+  icon,
+  trailingIcon,
+  role,
+  ...props
+}) => {
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'soft';
   return (
-    <Touchable role={role} label={label} style={styles.target} {...stateOf(role, selected)} {...props}>
+    <Touchable
+      role={role}
+      label={label}
+      style={styles.target}
+      {...stateOf(role, selected)}
+      {...props}
+    >
       <View style={[styles.pill, selected && styles.chosen]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
-        <AppText variant="strong" color={ink} style={styles.title}>{title}</AppText>
+        <AppText variant="strong" color={ink} style={styles.title}>
+          {title}
+        </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}
       </View>
     </Touchable>

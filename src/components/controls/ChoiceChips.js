@@ -2,7 +2,14 @@ import Chip from './Chip';
 import ChipRow from './ChipRow';
 
 // One of `options`, each { value, label }.
-const ChoiceChips = ({ label, options, value, onChange, disabled, ...props }) => (
+const ChoiceChips = ({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  ...props
+}) => (
   <ChipRow role="radiogroup" aria-label={label} {...props}>
     {options.map(option => (
       <Chip

@@ -5,7 +5,14 @@ import BareInput from './BareInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-const SearchBox = ({ label, placeholder = label, value, onChangeText, style, ...props }) => {
+const SearchBox = ({
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+  style,
+  ...props
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,7 +31,13 @@ const SearchBox = ({ label, placeholder = label, value, onChangeText, style, ...
         {...props}
       />
       {Boolean(value) && (
-        <IconButton icon="close-circle" variant="plain" color="muted" label={t('common.clear')} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          color="muted"
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

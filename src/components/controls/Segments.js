@@ -19,7 +19,11 @@ const Segments = ({ label, options, value, onChange, style }) => {
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.chosen]}
           >
-            <AppText variant="strong" color={selected ? 'onFill' : 'link'} align="center">
+            <AppText
+              variant="strong"
+              color={selected ? 'onFill' : 'link'}
+              align="center"
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -30,8 +34,18 @@ const Segments = ({ label, options, value, onChange, style }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.control + 3, backgroundColor: colors.wash },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.control },
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radius.control + 3,
+    backgroundColor: colors.wash,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
   chosen: { backgroundColor: colors.fill },
 }));
 

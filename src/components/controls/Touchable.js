@@ -1,13 +1,25 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme';
 
-const Touchable = ({ role = 'button', label, disabled, style, onPress, ...props }) => (
+const Touchable = ({
+  role = 'button',
+  label,
+  disabled,
+  style,
+  onPress,
+  ...props
+}) => (
   <Pressable
     role={role}
     aria-label={label}
     disabled={disabled}
     onPress={() => onPress?.()}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    style={({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
     {...props}
   />
 );

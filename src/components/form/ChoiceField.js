@@ -7,7 +7,14 @@ const ChoiceField = ({ name, label, hint, optional, style, ...props }) => {
   const { value, error, setValue } = useFormField(name);
   return (
     <Field label={label} hint={hint} error={error} style={style}>
-      <ChoiceChips label={label} value={value} onChange={choice => setValue(optional && choice === value ? '' : choice)} {...props} />
+      <ChoiceChips
+        label={label}
+        value={value}
+        onChange={choice =>
+          setValue(optional && choice === value ? '' : choice)
+        }
+        {...props}
+      />
     </Field>
   );
 };

@@ -25,8 +25,21 @@ const Field = ({ label, hint, error, style, children }) => {
     <View ref={frame} style={[styles.field, style]}>
       {Boolean(label) && <AppText variant="strong">{label}</AppText>}
       {children}
-      {Boolean(error) && <AppText role="alert" aria-live="polite" variant="caption" color="danger">{error}</AppText>}
-      {Boolean(hint) && !error && <AppText variant="small" color="muted">{hint}</AppText>}
+      {Boolean(error) && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="danger"
+        >
+          {error}
+        </AppText>
+      )}
+      {Boolean(hint) && !error && (
+        <AppText variant="small" color="muted">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 };

@@ -6,16 +6,40 @@ import BareInput from '../controls/BareInput';
 import Field from './Field';
 
 // A typed field. `readBack` says the value in other words, beside the label.
-const InputBox = ({ label, hint, error, readBack, unit, accessory, style, onFocus, onBlur, ...props }) => {
+const InputBox = ({
+  label,
+  hint,
+  error,
+  readBack,
+  unit,
+  accessory,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) => {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
     <Field hint={hint} error={error} style={style}>
       <Row spread wrap gap="xs">
-        <AppText variant="strong" style={styles.label}>{label}</AppText>
-        {Boolean(readBack) && <AppText aria-live="polite" variant="strong" color="link">{readBack}</AppText>}
+        <AppText variant="strong" style={styles.label}>
+          {label}
+        </AppText>
+        {Boolean(readBack) && (
+          <AppText aria-live="polite" variant="strong" color="link">
+            {readBack}
+          </AppText>
+        )}
       </Row>
-      <Row style={[styles.box, accessory && styles.withAccessory, focused && styles.focused, error && styles.wrong]}>
+      <Row
+        style={[
+          styles.box,
+          accessory && styles.withAccessory,
+          focused && styles.focused,
+          error && styles.wrong,
+        ]}
+      >
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -30,7 +54,11 @@ const InputBox = ({ label, hint, error, readBack, unit, accessory, style, onFocu
           }}
           {...props}
         />
-        {Boolean(unit) && <AppText variant="strong" color="muted">{unit}</AppText>}
+        {Boolean(unit) && (
+          <AppText variant="strong" color="muted">
+            {unit}
+          </AppText>
+        )}
         {accessory}
       </Row>
     </Field>
@@ -48,7 +76,10 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   withAccessory: { paddingRight: space.xs },
-  focused: { borderColor: colors.fill, boxShadow: `0 0 0 3px ${colors.faintGlow}` },
+  focused: {
+    borderColor: colors.fill,
+    boxShadow: `0 0 0 3px ${colors.faintGlow}`,
+  },
   wrong: { borderColor: colors.delete },
 }));
 

@@ -11,7 +11,8 @@ import { useTypedNumber } from './useTypedNumber';
 
 const STEPS_KRW = [100_000_000, 10_000_000, 1_000_000];
 
-const regroup = text => (/^[\d,]+$/.test(text) ? groupDigits(text.replace(/,/g, '')) : text);
+const regroup = text =>
+  /^[\d,]+$/.test(text) ? groupDigits(text.replace(/,/g, '')) : text;
 
 // `steps` are the amounts that its keys add; an empty list leaves the keys out.
 const MoneyField = ({ name, steps = STEPS_KRW, style, ...props }) => {
@@ -30,16 +31,31 @@ const MoneyField = ({ name, steps = STEPS_KRW, style, ...props }) => {
         readBack={number !== null && format.exactWon(number)}
         accessory={
           inputProps.value !== '' && (
-            <IconButton icon="close-circle" variant="plain" color="muted" label={t('common.clear')} onPress={() => setValue('')} />
+            <IconButton
+              icon="close-circle"
+              variant="plain"
+              color="muted"
+              label={t('common.clear')}
+              onPress={() => setValue('')}
+            />
           )
         }
         {...inputProps}
-        error={inputProps.error && unreadable ? t('common.unclearAmount') : inputProps.error}
+        error={
+          inputProps.error && unreadable
+            ? t('common.unclearAmount')
+            : inputProps.error
+        }
         {...props}
       />
       <ChipRow>
         {steps.map(step => (
-          <Chip key={step} title={`+${format.won(step)}`} accessibilityHint={props.label} onPress={() => setValue((number ?? 0) + step)} />
+          <Chip
+            key={step}
+            title={`+${format.won(step)}`}
+            accessibilityHint={props.label}
+            onPress={() => setValue((number ?? 0) + step)}
+          />
         ))}
       </ChipRow>
     </View>

@@ -3,17 +3,29 @@ import InputBox from './InputBox';
 import { useTypedNumber } from './useTypedNumber';
 
 // The number pads of iOS have no minus key.
-const SIGNED_KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
+const SIGNED_KEYPAD = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+});
 
 const parse = typed => {
-  const text = typed.normalize('NFKC').trim().replace(/,(?=\d{3})/g, '');
+  const text = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/,(?=\d{3})/g, '');
   return /^-?\d+\.?\d*$/.test(text) ? Number(text) : NaN;
 };
 
 const NumberField = ({ name, decimal, signed, ...props }) => {
   const { inputProps } = useTypedNumber(name, { parse });
   const keypad = decimal ? 'decimal-pad' : 'number-pad';
-  return <InputBox keyboardType={signed ? SIGNED_KEYPAD : keypad} {...inputProps} {...props} />;
+  return (
+    <InputBox
+      keyboardType={signed ? SIGNED_KEYPAD : keypad}
+      {...inputProps}
+      {...props}
+    />
+  );
 };
 
 export default NumberField;

@@ -7,14 +7,24 @@ import Field from './Field';
 import { useFormField } from './useFormField';
 
 // A small count. With `emptyLabel`, stepping under `min` leaves it unanswered.
-const StepperField = ({ name, label, hint, min = 0, max, emptyLabel, describe = String }) => {
+const StepperField = ({
+  name,
+  label,
+  hint,
+  min = 0,
+  max,
+  emptyLabel,
+  describe = String,
+}) => {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField(name);
   const empty = !Number.isFinite(value);
   return (
     <Field hint={hint} error={error}>
       <Row>
-        <AppText variant="strong" style={styles.label}>{label}</AppText>
+        <AppText variant="strong" style={styles.label}>
+          {label}
+        </AppText>
         <IconButton
           icon="remove"
           variant="floating"
@@ -22,7 +32,12 @@ const StepperField = ({ name, label, hint, min = 0, max, emptyLabel, describe = 
           disabled={empty || (value <= min && !emptyLabel)}
           onPress={() => setValue(value > min ? value - 1 : '')}
         />
-        <AppText aria-live="polite" variant="cardTitle" align="center" style={styles.count}>
+        <AppText
+          aria-live="polite"
+          variant="cardTitle"
+          align="center"
+          style={styles.count}
+        >
           {empty ? emptyLabel : describe(value)}
         </AppText>
         <IconButton

@@ -17,7 +17,15 @@ const SubmitButton = ({ title, disabled, style, ...props }) => {
   const failure = status?.values === values && status.error;
   return (
     <View style={[styles.stack, style]}>
-      {failure && <Note accessible role="alert" aria-live="polite" tone="danger" title={errorText(failure)} />}
+      {failure && (
+        <Note
+          accessible
+          role="alert"
+          aria-live="polite"
+          tone="danger"
+          title={errorText(failure)}
+        />
+      )}
       <Button
         title={failure && worthRetrying(failure) ? t('common.retry') : title}
         busy={isSubmitting}

@@ -22,7 +22,11 @@ const SwitchField = ({ name, label, hint, disabled }) => {
       >
         <View style={styles.words}>
           <AppText variant="strong">{label}</AppText>
-          {Boolean(hint) && <AppText variant="small" color="muted">{hint}</AppText>}
+          {Boolean(hint) && (
+            <AppText variant="small" color="muted">
+              {hint}
+            </AppText>
+          )}
         </View>
         <View style={[styles.track, value && styles.on]}>
           <View style={styles.thumb} />
@@ -35,9 +39,19 @@ const SwitchField = ({ name, label, hint, disabled }) => {
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.fieldEdge },
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fieldEdge,
+  },
   on: { alignItems: 'flex-end', backgroundColor: colors.fill },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onFill },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onFill,
+  },
 }));
 
 export default SwitchField;

@@ -4,7 +4,9 @@ import { messageIn } from '../../../domain/fieldMessages';
 
 // A list or a range holds its errors by part.
 const firstMessage = error =>
-  error && typeof error === 'object' ? Object.values(error).map(firstMessage).find(Boolean) : error;
+  error && typeof error === 'object'
+    ? Object.values(error).map(firstMessage).find(Boolean)
+    : error;
 
 export const useFormField = name => {
   const { i18n } = useTranslation();
@@ -14,7 +16,9 @@ export const useFormField = name => {
   const visited = form.submitCount > 0 || getIn(form.touched, name);
   const ownError = visited && firstMessage(getIn(form.errors, name));
   // The server's objection stands until the value changes.
-  const serverError = getIn(form.status?.values, name) === value && form.status?.error?.fields?.[name];
+  const serverError =
+    getIn(form.status?.values, name) === value &&
+    form.status?.error?.fields?.[name];
   const error = ownError || serverError;
 
   return {
@@ -22,6 +26,7 @@ export const useFormField = name => {
     error: error ? messageIn(i18n.language, error) : undefined,
     setValue: next => form.setFieldValue(name, next),
     // Leaving a field empty is no mistake until the form is sent.
-    touch: () => (value ?? '') !== '' && form.setFieldTouched(name, true, false),
+    touch: () =>
+      (value ?? '') !== '' && form.setFieldTouched(name, true, false),
   };
 };

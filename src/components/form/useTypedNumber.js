@@ -3,7 +3,10 @@ import { useFormField } from './useFormField';
 
 // Keeps the text as typed while the form holds its number: '' for an empty
 // field, and NaN for text that `parse` cannot read.
-export const useTypedNumber = (name, { parse, write = String, tidy = text => text }) => {
+export const useTypedNumber = (
+  name,
+  { parse, write = String, tidy = text => text },
+) => {
   const field = useFormField(name);
   const value = field.value ?? '';
   const [typed, setTyped] = useState(null);

@@ -15,7 +15,9 @@ const AppFrame = ({ children }) => {
   const sheetOpen = useOverlays(overlays => overlays.openSheets > 0);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <StatusBar barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'} />
+      <StatusBar
+        barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'}
+      />
       {hasBanner && <Banners banners={banners} />}
       <CoveredEdge edge={hasBanner && 'top'}>{children}</CoveredEdge>
       {!sheetOpen && <Overlays />}

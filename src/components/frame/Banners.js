@@ -22,7 +22,9 @@ export const useBanners = () => {
     data?.refreshFailed && {
       icon: 'time',
       title: t('common.refreshFailed'),
-      detail: data.lastUpdatedAt && t('common.lastUpdated', { date: format.date(data.lastUpdatedAt) }),
+      detail:
+        data.lastUpdatedAt &&
+        t('common.lastUpdated', { date: format.date(data.lastUpdatedAt) }),
     },
     sample && {
       icon: 'flask',
@@ -37,10 +39,21 @@ const Banners = ({ banners }) => {
   return (
     <View style={[styles.strip, { paddingTop: useSafeAreaInsets().top }]}>
       {banners.map(({ role = 'status', icon, title, detail }) => (
-        <Row key={icon} wrap accessible role={role} aria-live="polite" style={styles.banner}>
+        <Row
+          key={icon}
+          wrap
+          accessible
+          role={role}
+          aria-live="polite"
+          style={styles.banner}
+        >
           <Icon name={icon} size={13} color="onFill" />
-          <AppText variant="caption" color="onFill">{title}</AppText>
-          <AppText variant="small" color="onFill">{detail}</AppText>
+          <AppText variant="caption" color="onFill">
+            {title}
+          </AppText>
+          <AppText variant="small" color="onFill">
+            {detail}
+          </AppText>
         </Row>
       ))}
     </View>
@@ -49,7 +62,11 @@ const Banners = ({ banners }) => {
 
 const useStyles = themedStyles(colors => ({
   strip: { backgroundColor: colors.slate },
-  banner: { justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: 3 },
+  banner: {
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+  },
 }));
 
 export default Banners;

@@ -9,14 +9,20 @@ const Body = ({ ref, footer, contentStyle, children, ...props }) => {
   const styles = useStyles();
   const ownRef = useRef(null);
   const scroller = ref ?? ownRef;
-  const clearOfHomeBar = { paddingBottom: useSafeAreaInsets().bottom + space.gutter };
+  const clearOfHomeBar = {
+    paddingBottom: useSafeAreaInsets().bottom + space.gutter,
+  };
   return (
     <RevealContext.Provider value={useRevealer(scroller)}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && clearOfHomeBar, contentStyle]}
+        contentContainerStyle={[
+          styles.content,
+          !footer && clearOfHomeBar,
+          contentStyle,
+        ]}
         {...props}
       >
         {children}

@@ -13,7 +13,9 @@ const Pane = ({ shown, children }) => {
   }
   return (
     <PaneShownContext.Provider value={shown}>
-      <View style={shown ? styles.shown : styles.hidden}>{visited && children}</View>
+      <View style={shown ? styles.shown : styles.hidden}>
+        {visited && children}
+      </View>
     </PaneShownContext.Provider>
   );
 };
@@ -31,9 +33,21 @@ const PaneTabs = ({ title, panes }) => {
   };
 
   return (
-    <TabScreen title={title} overlap={<Segments label={title} options={panes} value={current.value} onChange={choose} />}>
+    <TabScreen
+      title={title}
+      overlap={
+        <Segments
+          label={title}
+          options={panes}
+          value={current.value}
+          onChange={choose}
+        />
+      }
+    >
       {panes.map(pane => (
-        <Pane key={pane.value} shown={pane === current}>{pane.content}</Pane>
+        <Pane key={pane.value} shown={pane === current}>
+          {pane.content}
+        </Pane>
       ))}
     </TabScreen>
   );

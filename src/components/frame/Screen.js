@@ -14,9 +14,24 @@ const Screen = ({ title, action, children }) => {
   const navigation = useNavigation();
   return (
     <View style={styles.page}>
-      <Row style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.sm }]}>
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-        <AppText role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
+      <Row
+        style={[
+          styles.header,
+          { paddingTop: useSafeAreaInsets().top + space.sm },
+        ]}
+      >
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+        <AppText
+          role="heading"
+          variant="section"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <View style={styles.action}>{action}</View>

@@ -15,11 +15,15 @@ const TabScreen = ({ title, subtitle, action, overlap, children }) => {
   return (
     <View style={styles.page}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
-      <View style={[styles.header, overlap && styles.overlapped, { paddingTop }]}>
+      <View
+        style={[styles.header, overlap && styles.overlapped, { paddingTop }]}
+      >
         <Gradient />
         <Row>
           <View style={styles.words}>
-            <AppText role="heading" variant="header" color="onFill">{title}</AppText>
+            <AppText role="heading" variant="header" color="onFill">
+              {title}
+            </AppText>
             {Boolean(subtitle) && <AppText color="onFill">{subtitle}</AppText>}
           </View>
           {action}

@@ -38,13 +38,19 @@ const PagedList = ({ query, header, empty, footer, ...props }) => {
       ListHeaderComponent={
         <>
           {header && <View style={styles.header}>{header}</View>}
-          {!isFetchNextPageError && <QueryState query={query}>{() => items.length === 0 && empty}</QueryState>}
+          {!isFetchNextPageError && (
+            <QueryState query={query}>
+              {() => items.length === 0 && empty}
+            </QueryState>
+          )}
         </>
       }
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           {isFetchingNextPage && <LoadingState compact />}
-          {isFetchNextPageError && !isFetchingNextPage && <ErrorState compact error={query.error} onRetry={loadMore} />}
+          {isFetchNextPageError && !isFetchingNextPage && (
+            <ErrorState compact error={query.error} onRetry={loadMore} />
+          )}
           {footer}
         </View>
       }

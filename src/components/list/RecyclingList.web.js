@@ -13,7 +13,10 @@ const RecyclingList = props => {
     const row = index >= 0 && list.current.getLayout(index);
     if (row) {
       const rowTop = row.y + list.current.getFirstItemOffset();
-      place.current = { index, viewOffset: nativeEvent.contentOffset.y - rowTop };
+      place.current = {
+        index,
+        viewOffset: nativeEvent.contentOffset.y - rowTop,
+      };
     }
   };
 
@@ -23,7 +26,17 @@ const RecyclingList = props => {
     }
   };
 
-  return useIsShown() && <FlashList ref={list} tabIndex={0} onScroll={rememberPlace} onLoad={returnToPlace} {...props} />;
+  return (
+    useIsShown() && (
+      <FlashList
+        ref={list}
+        tabIndex={0}
+        onScroll={rememberPlace}
+        onLoad={returnToPlace}
+        {...props}
+      />
+    )
+  );
 };
 
 export default RecyclingList;

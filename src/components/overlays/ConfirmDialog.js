@@ -5,19 +5,42 @@ import Row from '../content/Row';
 import AppText from '../controls/AppText';
 import Button from '../controls/Button';
 
-const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, destructive, answer }) => {
+const ConfirmDialog = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  answer,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = () => answer(false);
   return (
     <Modal transparent aria-label={title} onRequestClose={cancel}>
-      <ScrollView contentContainerStyle={styles.scrim} keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView
+        contentContainerStyle={styles.scrim}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+      >
         <View style={styles.dialog}>
-          <AppText role="heading" aria-level={2} variant="section">{title}</AppText>
+          <AppText role="heading" aria-level={2} variant="section">
+            {title}
+          </AppText>
           {Boolean(message) && <AppText color="soft">{message}</AppText>}
           <Row wrap style={styles.answers}>
-            <Button variant="neutral" title={cancelLabel ?? t('common.cancel')} onPress={cancel} style={styles.answer} />
-            <Button variant={destructive ? 'delete' : 'primary'} title={confirmLabel} onPress={() => answer(true)} style={styles.answer} />
+            <Button
+              variant="neutral"
+              title={cancelLabel ?? t('common.cancel')}
+              onPress={cancel}
+              style={styles.answer}
+            />
+            <Button
+              variant={destructive ? 'delete' : 'primary'}
+              title={confirmLabel}
+              onPress={() => answer(true)}
+              style={styles.answer}
+            />
           </Row>
         </View>
       </ScrollView>
@@ -26,8 +49,21 @@ const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, destructive,
 };
 
 const useStyles = themedStyles(colors => ({
-  scrim: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: colors.scrim },
-  dialog: { width: '100%', maxWidth: 380, gap: space.sm, padding: space.gutter, borderRadius: radius.sheet, backgroundColor: colors.card },
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: space.sm,
+    padding: space.gutter,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
   answers: { marginTop: space.md },
   answer: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 }));

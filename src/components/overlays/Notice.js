@@ -17,14 +17,26 @@ const Notice = ({ notice }) => {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.message);
-    const timer = setTimeout(() => useOverlays.setState({ notice: null }), notice.failed ? FAILURE_SHOWN_MS : SHOWN_MS);
+    const timer = setTimeout(
+      () => useOverlays.setState({ notice: null }),
+      notice.failed ? FAILURE_SHOWN_MS : SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [notice]);
 
   return (
-    <Row accessible role={notice.failed ? 'alert' : 'status'} style={[styles.notice, notice.failed && styles.failed, { bottom }]}>
-      <Icon name={notice.failed ? 'warning' : 'checkmark-circle'} color="onFill" />
-      <AppText variant="strong" color="onFill" style={styles.message}>{notice.message}</AppText>
+    <Row
+      accessible
+      role={notice.failed ? 'alert' : 'status'}
+      style={[styles.notice, notice.failed && styles.failed, { bottom }]}
+    >
+      <Icon
+        name={notice.failed ? 'warning' : 'checkmark-circle'}
+        color="onFill"
+      />
+      <AppText variant="strong" color="onFill" style={styles.message}>
+        {notice.message}
+      </AppText>
     </Row>
   );
 };

@@ -11,7 +11,10 @@ import AppText from '../controls/AppText';
 import IconButton from '../controls/IconButton';
 import Overlays from './Overlays';
 
-const countSheet = change => useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+const countSheet = change =>
+  useOverlays.setState(({ openSheets }) => ({
+    openSheets: openSheets + change,
+  }));
 
 const OpenSheet = ({ title, height, onClose, children }) => {
   const { t } = useTranslation();
@@ -43,13 +46,28 @@ const OpenSheet = ({ title, height, onClose, children }) => {
       closeDuration={150}
       onClose={handleDismissal}
       customStyles={styles}
-      customModalProps={{ 'aria-label': title, onRequestClose: () => onClose() }}
+      customModalProps={{
+        'aria-label': title,
+        onRequestClose: () => onClose(),
+      }}
     >
       <Row style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="section" style={styles.fill}>{title}</AppText>
-        <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="section"
+          style={styles.fill}
+        >
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('common.close')}
+          onPress={onClose}
+        />
       </Row>
-<SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>{children}</SafeAreaProvider>
       {/* iOS shows a second modal only from inside the first. */}
       <Overlays />
     </RBSheet>
@@ -58,7 +76,8 @@ const OpenSheet = ({ title, height, onClose, children }) => {
 
 // The library's sheet is a modal that would stay over a pushed screen, so it
 // leaves while its own screen is covered. Keep typed values in its owner.
-const Sheet = ({ visible, ...props }) => (useIsShown() && visible ? <OpenSheet {...props} /> : null);
+const Sheet = ({ visible, ...props }) =>
+  useIsShown() && visible ? <OpenSheet {...props} /> : null;
 
 const useStyles = themedStyles(colors => ({
   wrapper: { backgroundColor: colors.scrim },

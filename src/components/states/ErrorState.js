@@ -8,9 +8,19 @@ const ErrorState = ({ error, onRetry, compact }) => {
     <EmptyState
       role="alert"
       compact={compact}
-      icon={error.code === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      icon={
+        error.code === 'offline'
+          ? 'cloud-offline-outline'
+          : 'alert-circle-outline'
+      }
       title={errorText(error)}
-      action={onRetry && { title: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      action={
+        onRetry && {
+          title: t('common.retry'),
+          icon: 'refresh',
+          onPress: onRetry,
+        }
+      }
     />
   );
 };

@@ -7,11 +7,17 @@ const QueryState = ({ query, compact, children }) => {
   const { data, error, isFetching, refetch } = query;
   const failed = Boolean(error) && !isFetching;
   if (data === undefined || error?.status === 404) {
-    return failed ? <ErrorState compact={compact} error={error} onRetry={refetch} /> : <LoadingState compact={compact} />;
+    return failed ? (
+      <ErrorState compact={compact} error={error} onRetry={refetch} />
+    ) : (
+      <LoadingState compact={compact} />
+    );
   }
   return (
     <>
-      {failed && error.code !== 'offline' && <ErrorState compact error={error} onRetry={refetch} />}
+      {failed && error.code !== 'offline' && (
+        <ErrorState compact error={error} onRetry={refetch} />
+      )}
       {children(data)}
     </>
   );

@@ -12,7 +12,11 @@ const SignInGate = ({ icon = 'lock-closed-outline', message, children }) => {
       icon={icon}
       title={t('common.errors.sign_in_needed')}
       message={message}
-      action={{ title: t('common.signIn'), variant: 'primary', onPress: askToSignIn }}
+      action={{
+        title: t('common.signIn'),
+        variant: 'primary',
+        onPress: askToSignIn,
+      }}
     />
   );
 };

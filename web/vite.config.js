@@ -6,7 +6,8 @@ const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 const SHIPS_JSX =
   /node_modules\/(react-native-(raw-bottom-sheet|reanimated|worklets|gesture-handler)|@miblanchard)\//;
-const USES_WORKLETS = /['"](worklet|react-native-(reanimated|gesture-handler))['"]/;
+const USES_WORKLETS =
+  /['"](worklet|react-native-(reanimated|gesture-handler))['"]/;
 
 const withWorklets = async (code, filename) =>
   (
@@ -23,10 +24,18 @@ const reactNativeSource = {
   name: 'react-native-source',
   enforce: 'pre',
   async transform(code, id) {
-    if (!id.endsWith('.js') || (id.includes('node_modules') && !id.startsWith(here('../src')) && id !== here('../App.js') && !SHIPS_JSX.test(id))) {
+    if (
+      !id.endsWith('.js') ||
+      (id.includes('node_modules') &&
+        !id.startsWith(here('../src')) &&
+        id !== here('../App.js') &&
+        !SHIPS_JSX.test(id))
+    ) {
       return null;
     }
-    const source = USES_WORKLETS.test(code) ? await withWorklets(code, id) : code;
+    const source = USES_WORKLETS.test(code)
+      ? await withWorklets(code, id)
+      : code;
     return transformWithOxc(source, id, { lang: 'jsx' });
   },
 };
@@ -49,6 +58,7 @@ export default defineConfig({
     reportCompressedSize: false,
     // Libraries change less often than the app, so they stay cached longer.
     rolldownOptions: {
+      checks: { moduleLevelDirective: false, pluginTimings: false },
       output: {
         codeSplitting: {
           groups: [
