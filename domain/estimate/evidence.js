@@ -1,0 +1,76 @@
+// What a district's sales say about its market. Each sale is compared with the
+// sales just before it of the same complex and area type, so a change in the mix
+// of homes sold is never taken for a change in prices. Only the sums that least
+// squares needs are kept: the size is the same for ten sales as for a million.
+import {
+  AREA_ELASTICITY,
+  byAreaType,
+  isOrdinary,
+  observe,
+  tierOf,
+} from './observations.js';
+import { eachLevelTerm, TERM_COUNT } from './terms.js';
+
+const EARLIER_SALES = 8;
+// A larger jump in log price is a slip or a special deal, and not the market.
+const LARGEST_CHANGE = 0.4;
+
+const zeros = () => Array(TERM_COUNT).fill(0);
+
+export const noEvidence = date => ({
+  date,
+  latestSaleDate: '',
+  comparisons: 0,
+  changeSum: 0,
+  termProducts: zeros().map(zeros),
+  changeProducts: zeros(),
+});
+
+const compare = (sale, earlier, tier) => {
+  const terms = zeros();
+  let change = 0;
+  const add = ({ month, floorTerm, logPrice, logArea }, sign) => {
+    change += sign * (logPrice - AREA_ELASTICITY * logArea);
+    terms[floorTerm] += sign;
+    eachLevelTerm(month, tier, (term, share) => {
+      terms[term] += sign * share;
+    });
+  };
+  add(sale, 1);
+  earlier.forEach(other => add(other, -1 / earlier.length));
+  // The mean of more sales is less noisy.
+  return { terms, change, weight: earlier.length / (earlier.length + 1) };
+};
+
+const record = (evidence, { terms, change, weight }) => {
+  evidence.comparisons += 1;
+  evidence.changeSum += Math.abs(change);
+  for (let row = 0; row < TERM_COUNT; row += 1) {
+    if (terms[row]) {
+      const weighted = weight * terms[row];
+      const products = evidence.termProducts[row];
+      evidence.changeProducts[row] += weighted * change;
+      for (let column = 0; column < TERM_COUNT; column += 1) {
+        products[column] += weighted * terms[column];
+      }
+    }
+  }
+};
+
+// Adds one complex's sales of the 12 months before the evidence's date.
+export const addEvidence = (evidence, sales) => {
+  const ordinary = observe(sales, evidence.date).filter(isOrdinary);
+  if (ordinary.at(-1)?.dealDate > evidence.latestSaleDate) {
+    evidence.latestSaleDate = ordinary.at(-1).dealDate;
+  }
+  for (const alike of byAreaType(ordinary)) {
+    const tier = tierOf(alike);
+    for (let index = 1; index < alike.length; index += 1) {
+      const earlier = alike.slice(Math.max(index - EARLIER_SALES, 0), index);
+      const comparison = compare(alike[index], earlier, tier);
+      if (Math.abs(comparison.change) <= LARGEST_CHANGE) {
+        record(evidence, comparison);
+      }
+    }
+  }
+};

@@ -1,0 +1,107 @@
+// Fits a province first, then each district's departure from it. Both are held
+// smooth, so a thin district follows its province, and a month with few or no
+// sales yet carries on the trend before it, fading.
+import { Matrix, solve } from 'ml-matrix';
+import { groupsOf } from './statistics.js';
+import {
+  FLOOR_START,
+  INDEX_START,
+  MONTH_COUNT,
+  TERM_COUNT,
+  TIER_START,
+} from './terms.js';
+
+// Assumed scatter of prices, which counts as this many comparisons.
+const USUAL_SCATTER = 0.05;
+const USUAL_SCATTER_WEIGHT = 10;
+
+// `index`, `tier` and `floors` are roughly the sales it takes to bend each part.
+// `momentum` is the share of a month's move that is expected again in the next.
+const stiffness = ({ index, tier, floors, momentum }) => {
+  const matrix = Matrix.zeros(TERM_COUNT, TERM_COUNT);
+  const holdNearZero = (weight, firstTerm, shares) => {
+    const row = Matrix.zeros(1, TERM_COUNT).setSubMatrix(
+      [shares],
+      0,
+      firstTerm,
+    );
+    matrix.add(row.transpose().mmul(row).mul(weight));
+  };
+  for (const [start, weight] of [
+    [INDEX_START, index],
+    [TIER_START, tier],
+  ]) {
+    holdNearZero(1, start, [1]);
+    holdNearZero(weight * (1 - momentum ** 2), start, [-1, 1]);
+    for (let month = 0; month < MONTH_COUNT - 2; month += 1) {
+      holdNearZero(weight, start + month, [momentum, -1 - momentum, 1]);
+    }
+  }
+  for (let term = FLOOR_START; term < TERM_COUNT; term += 1) {
+    holdNearZero(floors, term, [1]);
+  }
+  return matrix;
+};
+
+const PROVINCE = stiffness({ index: 20, tier: 100, floors: 2, momentum: 0.8 });
+const DISTRICT = stiffness({
+  index: 250,
+  tier: 1000,
+  floors: 60,
+  momentum: 0.7,
+});
+
+// Read from the region's name, since deal files carry no codes. A district is
+// "종로구" or "성남시 분당구"; Sejong has none.
+export const marketOf = ({ type, regionName }) => {
+  const [province, ...rest] = regionName.split(' ');
+  const district = rest.slice(0, -1).filter(word => /[시군구]$/.test(word));
+  return [type, province, ...district].join(' ');
+};
+
+export const provinceOf = market => market.split(' ', 2).join(' ');
+
+// Complexes as [[{market, complexes}, ...], ...]: the districts that are fitted
+// together, for each property type and province.
+export const provincesOf = complexes =>
+  groupsOf(
+    groupsOf(complexes, marketOf).map(members => ({
+      market: marketOf(members[0]),
+      complexes: members,
+    })),
+    ({ market }) => provinceOf(market),
+  );
+
+const rounded = value => Math.round(value * 1e5) / 1e5;
+
+// The model of each district, from the evidence of all in one province.
+export const fitProvince = districts => {
+  const products = PROVINCE.clone();
+  const changes = Matrix.zeros(TERM_COUNT, 1);
+  for (const evidence of districts) {
+    products.add(evidence.termProducts);
+    changes.add(Matrix.columnVector(evidence.changeProducts));
+  }
+  const shared = solve(products, changes);
+  const latestSaleDate = districts
+    .map(evidence => evidence.latestSaleDate)
+    .sort()
+    .at(-1);
+
+  return districts.map(evidence => {
+    const own = new Matrix(evidence.termProducts);
+    const unexplained = Matrix.columnVector(evidence.changeProducts).sub(
+      own.mmul(shared),
+    );
+    const departure = solve(own.add(DISTRICT), unexplained);
+    return {
+      date: evidence.date,
+      latestSaleDate,
+      coefficients: departure.add(shared).to1DArray().map(rounded),
+      scatter: rounded(
+        (evidence.changeSum + USUAL_SCATTER * USUAL_SCATTER_WEIGHT) /
+          (evidence.comparisons + USUAL_SCATTER_WEIGHT),
+      ),
+    };
+  });
+};

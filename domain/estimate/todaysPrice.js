@@ -1,0 +1,201 @@
+// What one home sells for today. Each comparable sale is moved to today, to the
+// home's floor and to its area, and the results are averaged with most weight on
+// the recent and the similar. Sums are in log price, so 0.05 is about 5%.
+import { addMonths } from '../dates.js';
+import {
+  averageOf,
+  comparableSales,
+  MIN_COMPARABLES,
+  tallyOf,
+} from '../discount.js';
+import {
+  AREA_ELASTICITY,
+  byAreaType,
+  isOrdinary,
+  observe,
+  tierOf,
+} from './observations.js';
+import { meanOf, medianOf, sumOf } from './statistics.js';
+import { floorTerm, levelAt, monthOf } from './terms.js';
+
+const OLDEST_MARKET_MONTHS = 6;
+const LONGEST_FORECAST_MONTHS = 1.5;
+
+const OWN_TREND = { months: 3, stiffness: 1.7, reach: 0.1 };
+const WEIGHT = { months: 4.5, areaCm2: 15_000, otherLayout: 0.3, reach: 0.07 };
+const OUTLIER = 0.25;
+const SETTLING_ROUNDS = 3;
+const RANGE = {
+  scale: 1.28,
+  marketSales: 4,
+  monthlyDrift: 0.014,
+  widest: 0.25,
+};
+
+// Full weight to a value that agrees, half at a gap of `reach`, then ever less.
+const agreement = (gap, reach) => 1 / (1 + (gap / reach) ** 2);
+
+// How far the complex, in all its sizes, has lately run ahead of its market.
+// Gives that lead for any month.
+const ownTrend = (model, sales, latestMonth) => {
+  const recency = month =>
+    Math.exp(Math.min(month - latestMonth, 0) / OWN_TREND.months);
+  let covariance = 0;
+  let variance = OWN_TREND.stiffness;
+  for (const alike of byAreaType(sales)) {
+    const tier = tierOf(alike);
+    const points = alike.map(sale => ({
+      x: recency(sale.month),
+      y:
+        sale.logPrice -
+        levelAt(model, sale.month, tier) -
+        model.coefficients[sale.floorTerm],
+      trust: sale.trust,
+    }));
+    const middle = medianOf(
+      points,
+      ({ y }) => y,
+      ({ trust }) => trust,
+    );
+    const pullOf = ({ y, trust }) =>
+      trust * agreement(y - middle, OWN_TREND.reach);
+    const meanX = meanOf(points, ({ x }) => x, pullOf);
+    for (const point of points) {
+      covariance += pullOf(point) * (point.x - meanX) * (point.y - middle);
+      variance += pullOf(point) * (point.x - meanX) ** 2;
+    }
+  }
+  return month => (covariance / variance) * recency(month);
+};
+
+const logHeight = floor => Math.log(Math.max(floor ?? 1, 1));
+
+// An area that is equal to the last decimal means the same floor plan.
+const likeness = (sale, home) =>
+  (sale.areaCm2 === home.areaCm2 ? 1 : WEIGHT.otherLayout) /
+  (1 + Math.abs(sale.areaCm2 - home.areaCm2) / WEIGHT.areaCm2) /
+  (1 + Math.abs(logHeight(sale.floor) - logHeight(home.floor)));
+
+const valueOf = quote => quote.value;
+const trustOf = quote => quote.trust;
+const weightOf = quote => quote.weight;
+
+// Outliers are judged with no regard to age, so that one odd sale cannot set the
+// price by being the latest.
+const centreOf = quotes => {
+  const middle = medianOf(quotes, valueOf, trustOf);
+  const kept = quotes.filter(({ value }) => Math.abs(value - middle) < OUTLIER);
+  const settle = centre =>
+    meanOf(
+      kept,
+      valueOf,
+      ({ value, weight }) => weight * agreement(value - centre, WEIGHT.reach),
+    );
+  let centre = medianOf(kept, valueOf, weightOf);
+  for (let round = 0; round < SETTLING_ROUNDS; round += 1) {
+    centre = settle(centre);
+  }
+  return centre;
+};
+
+// Half the 80% range. It grows as the sales disagree, thin out and age.
+const marginOf = (quotes, centre, model) => {
+  const gaps = sumOf(
+    quotes,
+    ({ value, trust }) => trust * Math.min(Math.abs(value - centre), OUTLIER),
+  );
+  const scatter =
+    (gaps + RANGE.marketSales * model.scatter) /
+    (sumOf(quotes, trustOf) + RANGE.marketSales - 1);
+  const thinness = meanOf(quotes, weightOf, weightOf) / sumOf(quotes, weightOf);
+  const age = meanOf(quotes, quote => quote.age, weightOf);
+  return (
+    RANGE.scale *
+    Math.sqrt(scatter ** 2 * (1 + thinness / 2) + RANGE.monthlyDrift ** 2 * age)
+  );
+};
+
+// More digits would claim a precision that the estimate does not have.
+const roundingFor = averageKrw => {
+  const stepKrw = averageKrw < 100_000_000 ? 100_000 : 1_000_000;
+  return krw => Math.round(krw / stepKrw) * stepKrw || 0;
+};
+
+const priceFrom = (quotes, model) => {
+  const centre = centreOf(quotes);
+  const margin = marginOf(quotes, centre, model);
+  const averageKrw = averageOf(tallyOf(quotes));
+  const round = roundingFor(averageKrw);
+  const priceKrw = round(Math.exp(centre));
+  if (margin > RANGE.widest || !priceKrw) {
+    return null;
+  }
+  const averageMoved = moveOf =>
+    meanOf(quotes, quote => quote.priceKrw * Math.exp(moveOf(quote)));
+  const today = averageMoved(({ market }) => market);
+  const onFloor = averageMoved(({ market, floor }) => market + floor);
+  const marketKrw = round(today - averageKrw);
+  const floorKrw = round(onFloor - today);
+  return {
+    priceKrw,
+    lowKrw: round(Math.exp(centre - margin)),
+    highKrw: round(Math.exp(centre + margin)),
+    walk: {
+      averageKrw,
+      marketKrw,
+      floorKrw,
+      weightingKrw: priceKrw - averageKrw - marketKrw - floorKrw,
+    },
+  };
+};
+
+// `sales` are one complex's in `period`, uncancelled and of every size. Returns
+// a function that prices a home ({areaCm2, floor}) there on a day, or gives null
+// where the evidence is too little or too old.
+export const pricerFor = (model, sales, period) => {
+  if (!model?.latestSaleDate || sales.length < MIN_COMPARABLES) {
+    return () => null;
+  }
+  const observed = observe(sales, model.date);
+  const latestMonth = monthOf(model.latestSaleDate, model.date);
+  const lastUsableDate = addMonths(model.latestSaleDate, OLDEST_MARKET_MONTHS);
+  const leadAt = ownTrend(model, observed, latestMonth);
+
+  return (home, today) => {
+    const comparables = comparableSales(observed, home.areaCm2, period);
+    if (
+      today > lastUsableDate ||
+      comparables.length < MIN_COMPARABLES ||
+      !comparables.some(isOrdinary)
+    ) {
+      return null;
+    }
+    const month = monthOf(today, model.date);
+    const tier = tierOf(comparables);
+    const marketAt = when => levelAt(model, when, tier) + leadAt(when);
+    const marketNow = marketAt(
+      Math.min(month, latestMonth + LONGEST_FORECAST_MONTHS),
+    );
+    const ownFloor = model.coefficients[floorTerm(home.floor)];
+    const logArea = Math.log(home.areaCm2);
+
+    // What each sale says this home is worth.
+    const quotes = comparables.map(sale => {
+      const market = marketNow - marketAt(sale.month);
+      const floor = ownFloor - model.coefficients[sale.floorTerm];
+      const area = AREA_ELASTICITY * (logArea - sale.logArea);
+      const age = month - sale.month;
+      return {
+        priceKrw: sale.priceKrw,
+        market,
+        floor,
+        age,
+        value: sale.logPrice + market + floor + area,
+        trust: sale.trust,
+        weight:
+          sale.trust * likeness(sale, home) * Math.exp(-age / WEIGHT.months),
+      };
+    });
+    return priceFrom(quotes, model);
+  };
+};
