@@ -85,7 +85,7 @@ export const saveEdition = ({ db, clock }, name, edition) =>
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await logAction(trx, clock, 'rates.save', { table: name, effectiveFrom });
+    await logAction(trx, clock, 'saveRates', { table: name, effectiveFrom });
     return presentEdition(row);
   });
 
@@ -108,5 +108,5 @@ export const withdrawEdition = ({ db, clock }, name, id) =>
         'An edition that has taken effect stays in the history; save a new one',
       );
     }
-    await logAction(trx, clock, 'rates.withdraw', { table: name, ...edition });
+    await logAction(trx, clock, 'withdrawRates', { table: name, ...edition });
   });
