@@ -42,6 +42,7 @@ export default async app => {
     async ({ params }) => ({
       items: await editionHistory(app, params.name),
       next: null,
+      today: app.clock.today(),
     }),
   );
 
