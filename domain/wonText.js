@@ -77,6 +77,10 @@ const readKorean = text => {
   }
   // After 억, people leave the 만 out: 4억5천 and 4억 5,000 are both 450,000,000.
   const impliesMan = eok && !man && !saysWon && readCount(rest, 0) < MAN;
+  // 4억5 is said for 4억 5,000만, but written it could be 4억 5만.
+  if (impliesMan && /^\d{1,2}$/.test(rest)) {
+    return NaN;
+  }
   return upper + readCount(rest, impliesMan ? 4 : 0);
 };
 

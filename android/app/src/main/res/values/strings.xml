@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ListingAnalyzer</string>
+    <string name="app_name">Listing Analyzer</string>
 </resources>
