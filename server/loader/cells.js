@@ -48,7 +48,7 @@ const bareNumber = cell =>
 
 const numberIn = text => (DECIMAL.test(text) ? Number(text) : NaN);
 
-const toWhole = cell => {
+export const toWhole = cell => {
   if (/^\d+$/.test(cell)) {
     return Number(cell);
   }
@@ -99,6 +99,15 @@ export const dateCell = (cell, heading) => {
   return date;
 };
 
+// The year of a date is plain in whichever order its day and month stand.
+export const yearCell = (cell, heading) => {
+  if (isEmptyCell(cell)) {
+    return null;
+  }
+  const year = /(?<!\d)(19|20)\d\d(?!\d)/.exec(cell)?.[0];
+  return parseInt(year ?? dateCell(cell, heading), 10);
+};
+
 // Reads each distinct text once: most columns repeat a few values endlessly.
 export const remembering = (read, capacity = 100_000) => {
   const known = new Map();
@@ -115,3 +124,14 @@ export const remembering = (read, capacity = 100_000) => {
     return value;
   };
 };
+
+// Gives a function from a cell to the value of its text in `choices`.
+export const choiceCell = (heading, choices) =>
+  remembering(cell => {
+    const text = textCell(cell, heading);
+    if (!Object.hasOwn(choices, text)) {
+      const names = Object.keys(choices).filter(Boolean).join(' or ');
+      throw badCell(heading, cell, `expected ${names}`);
+    }
+    return choices[text];
+  });

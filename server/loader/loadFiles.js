@@ -50,7 +50,12 @@ export const loadFiles = async (store, paths, options = {}) => {
     }
     return await withLoadLock(
       store,
-      db => loadInOrder({ db, clock: store.clock }, sources, options),
+      async db => {
+        const locked = { db, clock: store.clock };
+        const files = await loadInOrder(locked, sources, options);
+        await options.beforeUnlock?.(locked, files);
+        return files;
+      },
       () => options.onProgress?.({ phase: 'waiting' }),
     );
   } finally {

@@ -3,6 +3,8 @@
 import path from 'node:path';
 import { bulkInsert } from '../db/bulkInsert.js';
 import { cleanText } from './cells.js';
+import { clearStaging } from './complexes/publishChange.js';
+import { sweepEditions } from './deals/editions.js';
 import { openTable } from './files/table.js';
 import { Refusal } from './problems.js';
 import { READERS } from './readers.js';
@@ -40,6 +42,8 @@ const publishedLoads = db =>
 
 // Clears away what failed, killed and removed loads left behind.
 export const sweepLoads = async ({ db, clock }) => {
+  await sweepEditions(db);
+  await clearStaging(db);
   const loads = await db
     .selectFrom('loads')
     .select(['id', 'kind', 'state'])
@@ -97,7 +101,7 @@ export const loadOne = async (store, source, { type, onProgress }) => {
   const table = openTable(source, (bytesRead, rows) =>
     onProgress({ phase: 'reading', bytesRead, rows }),
   );
-  const job = { ...store, type };
+  const job = { ...store, removedId: 0 };
   const report = outcome => ({
     file,
     kind: reader?.kind ?? null,
@@ -127,7 +131,6 @@ export const loadOne = async (store, source, { type, onProgress }) => {
 
     job.type = propertyType;
     job.loadId = await startLoad(store, source, fingerprint);
-    job.loadIds = [...loads.map(({ id }) => id), job.loadId];
     const staged = await reader.stage(job, table);
     table.refuseIfAllRejected();
     const outcome = { added: staged.added, type: propertyType };
@@ -138,7 +141,7 @@ export const loadOne = async (store, source, { type, onProgress }) => {
       });
       await reader.publish(trx, job, staged);
     });
-    return report(outcome);
+    return report({ ...outcome, warning: staged.warning });
   } catch (problem) {
     const failure = describeFailure(problem);
     try {
@@ -157,8 +160,7 @@ export const removeOne = async (store, loadId) => {
   await sweepLoads(store);
   const loads = await publishedLoads(db);
   const reader = readerOf(loads.find(({ id }) => id === loadId)?.kind);
-  const loadIds = loads.map(({ id }) => id).filter(id => id !== loadId);
-  const job = { ...store, loadId, loadIds };
+  const job = { ...store, loadId, removedId: loadId };
   const staged = await reader?.remove?.(job);
   return db.transaction().execute(async trx => {
     const removed = await trx

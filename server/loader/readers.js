@@ -1,3 +1,14 @@
+import { backdropReader } from './backdrop/reader.js';
+import { housesRefusal, rentsReader, salesReader } from './deals/readers.js';
+import {
+  coordinatesReader,
+  entrancesReader,
+  registerReader,
+  seoulFactsReader,
+} from './places/addressFacts.js';
+import { legalDongsReader } from './places/legalDongs.js';
+import { schoolsReader } from './places/schools.js';
+
 // Every kind of file, in the order in which they load with the least work.
 //
 // A reader has:
@@ -12,7 +23,25 @@
 //   sweep(job)             deletes the rows of a load that failed, was killed or
 //                          was removed; may be called more than once
 //
-// `job` is {db, clock, loadId, loadIds, type}. `loadIds` are the loads that count
-// once the change is published, and `type` is the operator's answer, if any.
-// `stage` returns {added} and whatever else `publish` needs.
-export const READERS = [];
+// and may have:
+//   recognises(text)       in place of `columns`, for a file that is not a table
+//   impliedHeader(cells)   the header of a file that has none, given its first row
+//   propertyType(table, answer)  gives the job's `type`
+//   totals(db)             counts for the report on the whole store
+//   refusal                in place of the steps: why such a file is not loaded
+//
+// `job` is {db, clock, loadId, removedId, type}. Every stored row counts but those
+// of load `removedId`, which is 0 unless a load is being removed. `stage` returns
+// {added, warning} and whatever else `publish` needs.
+export const READERS = [
+  housesRefusal,
+  legalDongsReader,
+  registerReader,
+  seoulFactsReader,
+  schoolsReader,
+  coordinatesReader,
+  entrancesReader,
+  backdropReader,
+  salesReader,
+  rentsReader,
+];

@@ -14,18 +14,20 @@ export const lineTooLong = which =>
     `${which} is longer than ${LIMITS.lineLength.toLocaleString('en')} characters`,
   );
 
-// Matches a one-line row of `width` cells with no quote inside a cell, as nearly
+// Matches a one-line row of up to `width` cells with no quote inside a cell, as nearly
 // every row is, and captures an empty string and then the `picked` columns.
 // Never building the other cells is what makes national files load in time.
 export const plainRowPattern = (delimiter, width, picked) => {
   const bare = `[^"${delimiter}\\r\\n]*`;
   const quoted = '[^"\\r\\n]*';
-  const cells = Array.from({ length: width }, (_, column) =>
+  const skipped = `(?:"${quoted}"|${bare})`;
+  const cells = Array.from({ length: picked.at(-1) + 1 }, (_, column) =>
     picked.includes(column)
       ? `"?((?<=")${quoted}(?=")|(?<!")${bare}(?!"))"?`
-      : `(?:"${quoted}"|${bare})`,
+      : skipped,
   );
-  return new RegExp(`()${cells.join(`[${delimiter}]`)}\\r?\\n`, 'y');
+  const rest = `(?:[${delimiter}]${skipped}){0,${width - cells.length}}`;
+  return new RegExp(`()${cells.join(`[${delimiter}]`)}${rest}\\r?\\n`, 'y');
 };
 
 // The row at `start`. Its cells are null where a quote is never closed.

@@ -110,7 +110,7 @@ const rowsOf = ({ layout, scanSheet }, chunks, attempt) => {
     }
   }
 
-  return { at, has: name => at[name] !== BLANK, notice, read };
+  return { at, has: name => at[name] > BLANK, header, notice, read };
 };
 
 // `onProgress(bytesRead, rows)` is called for each chunk.

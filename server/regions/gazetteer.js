@@ -1,0 +1,42 @@
+// Finds the dong that a deal file's region name means today.
+import { groupBy } from '../loader/groupBy.js';
+import { dongCodeOf } from './codes.js';
+import { lastWord, regionKey, withoutCityDistrict } from './regionKey.js';
+
+// Gives a function from a region's name to:
+//   dongCode    null where the tables do not know the name
+//   regionName  today's full name
+//   isFormer    whether the given name is an abolished one
+//   locality    the same text for all names of one place
+//   keys        the keys of all names that the place has had
+export const createGazetteer = ({ regions, villages, formerRegions }) => {
+  const places = regions
+    .filter(({ level }) => level === 'dong')
+    .concat(villages);
+  const byCode = new Map(places.map(place => [place.code, place]));
+  // Current places come first, since an abolished name can be given out again.
+  const byLastWord = groupBy(places.concat(formerRegions), ({ fullName }) =>
+    lastWord(fullName),
+  );
+  const formerNames = groupBy(formerRegions, ({ currentCode }) => currentCode);
+
+  return name => {
+    const key = regionKey(name);
+    const namesakes = byLastWord.get(lastWord(name)) ?? [];
+    const match =
+      namesakes.find(each => each.fullName === name) ??
+      namesakes.find(each => regionKey(each.fullName) === key);
+    const place = byCode.get(match?.currentCode ?? match?.code);
+    const keys = [place ?? [], formerNames.get(place?.code) ?? []]
+      .flat()
+      .map(({ fullName }) => regionKey(fullName))
+      .concat(key);
+    return {
+      dongCode: place ? dongCodeOf(place.code) : null,
+      regionName: place?.fullName ?? name,
+      isFormer: Boolean(match?.currentCode),
+      locality: withoutCityDistrict(keys[0]),
+      keys: [...new Set(keys)],
+    };
+  };
+};
