@@ -4,6 +4,7 @@ import {
   discountOf,
   tallyOf,
 } from '../../domain/discount.js';
+import { estimateListings } from '../estimate/estimateListings.js';
 
 export const NO_FIGURES = {
   comparableCount: 0,
@@ -38,19 +39,21 @@ export const computeFigures = async (db, today, listings) => {
   const period = comparablePeriod(today);
   const complexIds = listings.filter(isForSale).map(row => row.complexId);
   const sales = await salesByComplex(db, complexIds, period);
+  const estimates = await estimateListings(db, today, listings, sales);
 
-  return listings.map(listing => {
+  return listings.map((listing, index) => {
     if (!isForSale(listing)) {
       return NO_FIGURES;
     }
     const tally = tallyOf(
       comparableSales(sales.get(listing.complexId), listing.areaCm2, period),
     );
+    const estimate = estimates[index];
     return {
       comparableCount: tally.count,
       comparableSumKrw: tally.sumKrw,
-      estimate: null,
-      cheap: Number(discountOf(listing.priceKrw, tally).bargain),
+      estimate: estimate && JSON.stringify(estimate),
+      cheap: Number(discountOf(listing.priceKrw, tally).bargain || estimate?.verdict === 'below'),
     };
   });
 };

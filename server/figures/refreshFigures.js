@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { shortTransaction, slicesOf } from '../db/bulkInsert.js';
 import { bumpVersion } from '../db/versions.js';
 import { fromEachSubject } from '../subjects.js';
 import {
@@ -8,8 +8,6 @@ import {
 } from './storeFigures.js';
 
 const COMPLEXES_PER_QUERY = 2000;
-// Long enough for a user's write, which polls for the lock, to get its turn.
-const PAUSE_MS = 4;
 
 const refreshedOn = async db =>
   (await db.selectFrom('figuresDate').select('date').executeTakeFirst())?.date;
@@ -45,10 +43,7 @@ const refreshListings = async ({ db, clock }, complexIds, stale) => {
   let after = { complexId: 0, id: 0 };
   while (after) {
     const batch = { complexIds, after, stale };
-    after = await db
-      .transaction()
-      .execute(trx => refreshBatch(trx, clock, batch));
-    await sleep(PAUSE_MS);
+    after = await shortTransaction(db, trx => refreshBatch(trx, clock, batch));
   }
 };
 
@@ -94,9 +89,8 @@ export const refreshFigures = async ({ db, clock }) => {
       .onConflict(conflict => conflict.column('id').doUpdateSet({ date }))
       .execute();
   } else {
-    const waiting = [...affected];
-    while (waiting.length) {
-      await refreshListings(store, waiting.splice(-COMPLEXES_PER_QUERY), stale);
+    for (const ids of slicesOf([...affected], COMPLEXES_PER_QUERY)) {
+ await refreshListings(store, ids, stale);
     }
   }
 

@@ -1,5 +1,6 @@
 // Every writer of figures first raises the `listings` version. That row's lock
 // puts the writers in line, so the last to write has also read the newest deals.
+import { slicesOf } from '../db/bulkInsert.js';
 import { bumpVersion } from '../db/versions.js';
 import { computeFigures, NO_FIGURES } from './computeFigures.js';
 
@@ -56,9 +57,7 @@ export const updateFigures = async (
 // listings, or changes whether their office is verified.
 export const listingsChanged = async (trx, clock, listingIds) => {
   const version = await bumpVersion(trx, 'listings');
-  const waiting = [...new Set(listingIds)];
-  while (waiting.length) {
-    const ids = waiting.splice(-LISTINGS_PER_BATCH);
+  for (const ids of slicesOf([...new Set(listingIds)], LISTINGS_PER_BATCH)) {
     const listings = await selectWithStoredFigures(trx)
       .where('id', 'in', ids)
       .execute();

@@ -1,8 +1,8 @@
 import { PROPERTY_TYPES } from '../../domain/fields.js';
-import { invalidInput } from '../http/errors.js';
 import { pageOf, pageQuery, readCursor } from '../http/paging.js';
 import { fields, oneOf } from '../http/schemas.js';
 import { listBody } from './bargainIndex.js';
+import { bbox, readBbox } from './bbox.js';
 import { entryFilter } from './entryFilter.js';
 import { followListings } from './followListings.js';
 import { toX, toY } from './grid.js';
@@ -24,30 +24,9 @@ const filterQuery = {
   noTenant: { type: 'boolean' },
 };
 
-const bbox = {
-  type: 'string',
-  maxLength: 120,
-  description: 'west,south,east,north',
-};
-
-const clamp = (value, limit) => Math.max(-limit, Math.min(limit, value));
-
-// A map zoomed far out reports edges beyond the world's, so those are cut off.
 const readBox = text => {
-  const edges = text.split(',').map(edge => (edge.trim() ? Number(edge) : NaN));
-  const [west, south, east, north] = edges;
-  if (edges.length !== 4 || !(west <= east && south <= north)) {
-    throw invalidInput({ bbox: 'Give four numbers: west,south,east,north' });
-  }
-  if (south > 90) {
-    throw invalidInput({ bbox: 'Give each longitude before its latitude' });
-  }
-  return {
-    west: toX(clamp(west, 180)),
-    south: toY(clamp(south, 90)),
-    east: toX(clamp(east, 180)),
-    north: toY(clamp(north, 90)),
-  };
+  const { west, south, east, north } = readBbox(text);
+  return { west: toX(west), south: toY(south), east: toX(east), north: toY(north) };
 };
 
 const sendList = (reply, page) => {

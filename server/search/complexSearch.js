@@ -12,7 +12,7 @@ const TYPE_WORDS = {
   villa: '빌라',
 };
 
-const COLUMNS = [
+export const COMPLEX_FIELDS = [
   'id',
   'name',
   'type',
@@ -70,7 +70,7 @@ export const complexSearch = app => {
     }
     const rows = await app.db
       .selectFrom('complexes')
-      .select(COLUMNS)
+      .select(COMPLEX_FIELDS)
       .where('id', 'in', ids)
       .$if(Boolean(type), query => query.where('type', '=', type))
       .execute();

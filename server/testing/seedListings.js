@@ -1,5 +1,6 @@
 import { toCm2 } from '../../domain/area.js';
 import { listingsChanged } from '../figures/storeFigures.js';
+import { recountListings } from '../offices/listingCount.js';
 import { seedComplex, seedDeals } from './seedPlaces.js';
 
 // By default an active sale of 84 m² on floor 10 for 450M, posted just now.
@@ -28,6 +29,7 @@ export const seedListing = (
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    await recountListings(trx, clock, office.id);
     await listingsChanged(trx, clock, [listing.id]);
     return listing;
   });
