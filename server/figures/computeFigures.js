@@ -53,7 +53,10 @@ export const computeFigures = async (db, today, listings) => {
       comparableCount: tally.count,
       comparableSumKrw: tally.sumKrw,
       estimate: estimate && JSON.stringify(estimate),
-      cheap: Number(discountOf(listing.priceKrw, tally).bargain || estimate?.verdict === 'below'),
+      cheap: Number(
+        discountOf(listing.priceKrw, tally).bargain ||
+          estimate?.verdict === 'below',
+      ),
     };
   });
 };

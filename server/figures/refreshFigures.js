@@ -90,7 +90,7 @@ export const refreshFigures = async ({ db, clock }) => {
       .execute();
   } else {
     for (const ids of slicesOf([...affected], COMPLEXES_PER_QUERY)) {
- await refreshListings(store, ids, stale);
+      await refreshListings(store, ids, stale);
     }
   }
 

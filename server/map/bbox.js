@@ -25,4 +25,3 @@ export const readBbox = text => {
     north: clamp(north, 90),
   };
 };
-

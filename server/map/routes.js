@@ -26,7 +26,12 @@ const filterQuery = {
 
 const readBox = text => {
   const { west, south, east, north } = readBbox(text);
-  return { west: toX(west), south: toY(south), east: toX(east), north: toY(north) };
+  return {
+    west: toX(west),
+    south: toY(south),
+    east: toX(east),
+    north: toY(north),
+  };
 };
 
 const sendList = (reply, page) => {

@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radius, space, themedStyles } from '../constants/theme';
+import { useFormat } from '../hooks';
+import { AppText, Card, Icon, Row, Tag, Touchable } from '.';
+
+const Tile = ({ listing, rank }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dealType, discountPct, bargain, estimate } = listing;
+  const byToday = rank === 'today' && estimate?.verdict === 'below';
+  const pct = byToday ? estimate.underPct : discountPct;
+  const cheap = byToday || bargain;
+  const text = {
+    color: cheap ? 'link' : 'soft',
+    align: 'center',
+    maxFontSizeMultiplier: 1.2,
+  };
+
+  if (typeof pct !== 'number') {
+    return (
+      <View style={styles.tile}>
+        <Icon
+          name={dealType === 'sale' ? 'home-outline' : 'key-outline'}
+          size={24}
+          color="soft"
+        />
+        <AppText variant="caption" {...text}>
+          {t(`common.dealType.${dealType}`)}
+        </AppText>
+      </View>
+    );
+  }
+  const meaning =
+    (byToday && 'underToday') || (pct < 0 ? 'overAverage' : 'underAverage');
+  // 4.6% is no bargain, so it must not read as 5%.
+  const shown =
+    cheap || pct < 0 ? Math.round(Math.abs(pct)) : Math.floor(pct * 10) / 10;
+  return (
+    <View style={[styles.tile, cheap && styles.cheapTile]}>
+      <AppText
+        variant="title"
+        numberOfLines={1}
+        {...text}
+      >{`${shown}%`}</AppText>
+      <AppText variant="caption" style={styles.meaning} {...text}>
+        {t(`map.row.tile.${meaning}`)}
+      </AppText>
+    </View>
+  );
+};
+
+// Any listing, in any list. `children` stand under it, on the same card. With
+// `rank` set to "today", the tile measures against today's price.
+const ListingRow = ({ listing, rank, onPress, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { floor, status, priceKrw } = listing;
+
+  const facts = [
+    t(`common.propertyType.${listing.type}`),
+    format.area(listing.areaM2),
+    floor < 0
+      ? t('map.row.basement', { floor: -floor })
+      : t('map.row.floor', { floor }),
+  ].join(' · ');
+  const price =
+    listing.dealType === 'monthly'
+      ? t('map.row.monthlyPrice', {
+          deposit: format.won(listing.depositKrw),
+          rent: format.won(priceKrw),
+        })
+      : format.won(priceKrw);
+  const open = () =>
+    navigation.navigate('ListingDetail', { listingId: listing.id });
+
+  // With no label of its own, a screen reader says all of the row's text.
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        testID="listing-row"
+        onPress={onPress ?? open}
+        style={styles.row}
+      >
+        <Tile listing={listing} rank={rank} />
+        <View style={styles.words}>
+          <Row gap="xs" spread>
+            <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
+              {listing.complexName}
+            </AppText>
+            <AppText variant="small" color="muted">
+              {listing.regionName?.split(' ').pop()}
+            </AppText>
+          </Row>
+          <AppText variant="small" color="soft">
+            {facts}
+          </AppText>
+          <Row wrap style={styles.prices}>
+            <AppText variant="price" color="link">
+              {price}
+            </AppText>
+            {Boolean(listing.averageKrw) && (
+              <AppText variant="small" color="muted">
+                {rank === 'today' && listing.estimate
+                  ? t('map.row.today', {
+                      price: format.won(listing.estimate.priceKrw),
+                    })
+                  : t('map.row.average', {
+                      price: format.won(listing.averageKrw),
+                    })}
+              </AppText>
+            )}
+          </Row>
+          <Row gap="xs" wrap>
+            {listing.checkPrice && (
+              <Tag tone="caution" title={t('map.row.checkPrice')} />
+            )}
+            {status !== 'active' && (
+              <Tag title={t(`map.row.status.${status}`)} />
+            )}
+            {Boolean(listing.tenantInPlace) && (
+              <Tag title={t('map.row.tenant')} />
+            )}
+          </Row>
+        </View>
+      </Touchable>
+      {children}
+    </Card>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  card: { padding: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  tile: {
+    width: 72,
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+  },
+  cheapTile: { backgroundColor: colors.wash },
+  meaning: { fontSize: 11, lineHeight: 14 },
+  words: { flex: 1, gap: 1 },
+  name: { flexShrink: 1 },
+  prices: { alignItems: 'baseline', rowGap: 0 },
+}));
+
+export default ListingRow;

@@ -1,0 +1,119 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radius, themedStyles } from '../../constants/theme';
+import { boxAround, cameraToFit, CENTRAL_SEOUL, visibleBox } from './camera';
+import MapCanvas from './MapCanvas';
+import MapUnavailable from './MapUnavailable';
+import Pin from './Pin';
+
+// Each pin is a view, and Mapbox advises no more than this many.
+const MAX_PINS = 100;
+
+// The map moves whenever the value of `camera` changes: to { lat, lng, zoom },
+// to { bbox, maxZoom }, or around the pins if there is none. `onViewChange` gets
+// the camera with the `bbox` and `width` of what is not `covered`.
+const PinMap = ({
+  pins = [],
+  camera = pins.length ? { bbox: boxAround(pins) } : CENTRAL_SEOUL,
+  covered: { top = 0, bottom = 0 } = {},
+  userPosition,
+  interactive = true,
+  onPinPress,
+  onPress,
+  onViewChange,
+  style,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [size, setSize] = useState(null);
+  const [target, setTarget] = useState(null);
+  const [current, setCurrent] = useState(null);
+  const frame = size && { ...size, top, bottom };
+
+  const aim = useEffectEvent(() => {
+    const next = camera.bbox ? cameraToFit(camera, frame) : { ...camera };
+    setTarget(next);
+    setCurrent(next);
+  });
+  const cameraValue = frame && JSON.stringify(camera);
+  useEffect(() => {
+    if (cameraValue) {
+      aim();
+    }
+  }, [cameraValue]);
+
+  const bbox = current && visibleBox(current, frame);
+  const report = useEffectEvent(() =>
+    onViewChange?.({ ...current, bbox, width: Math.round(size.width) }),
+  );
+  const bboxValue = bbox?.join();
+  useEffect(() => {
+    if (bboxValue) {
+      report();
+    }
+  }, [bboxValue]);
+
+  // In a browser, a covered screen measures 0 by 0.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 &&
+    layout.height > 0 &&
+    setSize({ width: layout.width, height: layout.height });
+
+  // Drawn in reverse, so that the first pin lies on top.
+  const markers = pins
+    .slice(0, MAX_PINS)
+    .reverse()
+    .map(pin => ({
+      id: pin.id,
+      lat: pin.lat,
+      lng: pin.lng,
+      anchor: 'bottom',
+      raised: Boolean(pin.selected),
+      view: <Pin pin={pin} onPress={onPinPress} />,
+    }));
+  if (userPosition) {
+    markers.unshift({
+      ...userPosition,
+      id: 'user',
+      anchor: 'center',
+      view: (
+        <View role="img" aria-label={t('map.youAreHere')} style={styles.user} />
+      ),
+    });
+  }
+
+  return (
+    <View testID="map" onLayout={measure} style={[styles.map, style]}>
+      <ErrorBoundary fallback={<MapUnavailable canRetry frame={frame} />}>
+        {target && (
+          <MapCanvas
+            start={current}
+            target={target}
+            frame={frame}
+            markers={markers}
+            interactive={interactive}
+            onSettled={setCurrent}
+            onPress={onPress}
+          />
+        )}
+      </ErrorBoundary>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  map: { overflow: 'hidden', backgroundColor: colors.mapOutside },
+  user: {
+    width: 18,
+    height: 18,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.onFill,
+    backgroundColor: colors.fill,
+    boxShadow: `0 0 0 6px ${colors.glowShadow}`,
+  },
+}));
+
+export default PinMap;

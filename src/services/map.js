@@ -1,0 +1,40 @@
+import { api } from './api';
+import { newestFirst } from './cacheBounds';
+import { queryClient } from './queryCache';
+
+const NEAREST_COUNT = 3;
+
+// A `search` is { bbox, width, ...filters }.
+export const fetchBargains = (
+  { bbox, width, ...filters },
+  { cursor, signal },
+) =>
+  api.get('/map/listings', {
+    params: { ...filters, bbox: bbox.join(), cursor },
+    signal,
+  });
+
+export const fetchPins = ({ bbox, ...rest }, { signal }) =>
+  api.get('/map/pins', { params: { ...rest, bbox: bbox.join() }, signal });
+
+export const fetchNearest = ({ lat, lng }, filters, { signal }) =>
+  api.get('/map/nearest', {
+    params: { ...filters, lat, lng, limit: NEAREST_COUNT },
+    signal,
+  });
+
+export const searchPlaces = (q, { signal }) =>
+  api.get('/map/places', { params: { q, limit: 4 }, signal });
+
+export const fetchBackdrop = ({ signal }) =>
+  api.get('/map/backdrop', { signal });
+
+export const bargainsKey = search => ['bargains', search];
+
+// `search` if the device has its list, else the last search that it has.
+export const cachedSearch = search =>
+  queryClient.getQueryData(bargainsKey(search))
+    ? search
+    : (newestFirst(
+        queryClient.getQueryCache().findAll({ queryKey: ['bargains'] }),
+      ).find(query => query.state.data)?.queryKey[1] ?? search);
