@@ -12,3 +12,24 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@react-native-community/geolocation', () => ({
+  getCurrentPosition: jest.fn((found, failed) => failed({ code: 1 })),
+}));
+
+jest.mock('@rnmapbox/maps', () => {
+  const { Component } = require('react');
+  class Camera extends Component {
+    setCamera() {}
+    render() {
+      return null;
+    }
+  }
+  return {
+    Camera,
+    MapView: 'MapView',
+    MarkerView: 'MarkerView',
+    setAccessToken: jest.fn(async token => token),
+    setTelemetryEnabled: jest.fn(),
+  };
+});
