@@ -12,6 +12,13 @@ import { DEFECTS } from './jeonse.js';
 
 const MAX_KEY_LENGTH = 200;
 
+export const MAX_SAVED_CHECKS = 1000;
+
+export const UNKNOWN_UNIT = bilingual(
+  'This address has no such unit of that area. Choose the unit again',
+  '이 면적에 해당하는 동·호수가 아니에요. 다시 선택해 주세요',
+);
+
 export const jeonseCheckForm = object({
   addressKey: textField(MAX_KEY_LENGTH).required(
     bilingual(
@@ -25,3 +32,12 @@ export const jeonseCheckForm = object({
   seniorClaimsKrw: amountField().nullable(),
   ...Object.fromEntries(DEFECTS.map(name => [name, flagField().nullable()])),
 });
+
+// The inputs within a form or a result, with null for each one unanswered.
+export const inputsOf = check =>
+  Object.fromEntries(
+    Object.keys(jeonseCheckForm.fields).map(name => [
+      name,
+      check[name] ?? null,
+    ]),
+  );

@@ -3,7 +3,8 @@
 // 0.01 m², and failing that 1 m².
 const TOLERANCES_CM2 = [100, 10_000];
 
-export const AREA_REACH_CM2 = Math.max(...TOLERANCES_CM2);
+// A villa sells seldom, so its deals are looked at over two years.
+export const RECENT_MONTHS = 24;
 
 export const matchingArea = (units, areaCm2) =>
   TOLERANCES_CM2.map(tolerance =>

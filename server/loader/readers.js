@@ -1,3 +1,4 @@
+import { assessedReader } from './assessed/reader.js';
 import { backdropReader } from './backdrop/reader.js';
 import { housesRefusal, rentsReader, salesReader } from './deals/readers.js';
 import {
@@ -44,4 +45,5 @@ export const READERS = [
   backdropReader,
   salesReader,
   rentsReader,
+  assessedReader,
 ];

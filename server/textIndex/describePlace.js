@@ -5,7 +5,7 @@ import {
   numbered,
   numberKey,
   pairKeys,
-  vocabularyKey,
+  VOCABULARY_HASHES,
 } from './keys.js';
 import {
   fold,
@@ -21,6 +21,8 @@ const ROAD_AND_NUMBER =
   /(\S+[로길리가]) +(?:지하 ?)?(\d+(?:-\d+)?)(?![\d가-힣])/;
 const NAME_AND_NUMBER = /^(.*[^\d.-])(\d+(?:-\d+)?)$/;
 
+const vocabularyKeys = word => VOCABULARY_HASHES.map(hash => hash(word));
+
 const regions = new LRUCache({
   max: 30_000,
   memoMethod: fullName => {
@@ -30,9 +32,7 @@ const regions = new LRUCache({
     return {
       dong,
       words: [...words, initialsOf(dong)],
-      vocabulary: [...words, ...words.map(stemOf)].map(word =>
-        vocabularyKey(word),
-      ),
+      vocabulary: [...words, ...words.map(stemOf)].flatMap(vocabularyKeys),
     };
   },
 });
@@ -84,7 +84,7 @@ export const describePlace = place => {
     if (written) {
       const road = oneWord(written);
       words.add(road);
-      vocabulary.push(vocabularyKey(road));
+      vocabulary.push(...vocabularyKeys(road));
       exacts.add(numbered(road, number));
     }
   }

@@ -1,5 +1,5 @@
 import { textOf } from './indexBuilder.js';
-import { exactKey, numbered, vocabularyKey } from './keys.js';
+import { exactKey, numbered, VOCABULARY_HASHES } from './keys.js';
 import { parseQuery, takesNumber } from './parseQuery.js';
 import { hasKey, placesUnder } from './postings.js';
 import { joinWords } from './spelling.js';
@@ -77,7 +77,9 @@ const exactMatches = (index, { name, typed, split, address }, limit) => {
 // Gives [{ id, exact, elsewhere }], best first. `elsewhere` marks a place that
 // only resembles an address which the query spelled out in full.
 export const findPlaces = (index, query, limit) => {
-  const parsed = parseQuery(query, word => hasKey(index, vocabularyKey(word)));
+  const parsed = parseQuery(query, word =>
+    VOCABULARY_HASHES.every(hash => hasKey(index, hash(word))),
+  );
   const { typed, split, address } = parsed;
   const exact = new Set(exactMatches(index, parsed, limit));
   const places = new Set(exact);

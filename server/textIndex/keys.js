@@ -3,14 +3,14 @@
 /* eslint-disable no-bitwise */
 import { isInitial, isSyllable } from './spelling.js';
 
-const FNV_PRIME = 16_777_619;
+const MULTIPLIER = 0x9e3779b1;
 
 const hashWith =
   seed =>
   (text, from = 0, to = text.length) => {
     let hash = seed;
     for (let at = from; at < to; at++) {
-      hash = Math.imul(hash ^ text.charCodeAt(at), FNV_PRIME);
+      hash = Math.imul(hash ^ text.charCodeAt(at), MULTIPLIER);
       hash ^= hash >>> 15;
     }
     return hash;
@@ -22,8 +22,9 @@ export const gramKey = hashWith(0x1b873593);
 export const numberKey = hashWith(0x2c1b3c6d);
 // A whole name, or a dong or road with its number.
 export const exactKey = hashWith(0x297a2d39);
-// A region or road that some place has. No place is filed under it.
-export const vocabularyKey = hashWith(0x5bd1e995);
+// A region or road that some place has. No place is filed under these, so no
+// text can confirm them: it takes both keys to make a chance match negligible.
+export const VOCABULARY_HASHES = [hashWith(0x5bd1e995), hashWith(0x68e31da4)];
 
 export const numbered = (word, number) => `${word}#${number}`;
 

@@ -25,7 +25,7 @@ const REWRITES = [
   // The unit: 101동, 가동 201호, 지하 1층, 제비01호.
   [/ [가나다라마바a-z]동(?= ?제?[b비]?\d+호)/g, ' '],
   [
-    /(?:(?<![가-힣])(?:제|지하 ?|지층 ?)?[b비지]?)?(?:\d+-)?\d+[동층호](?![가-힣])/g,
+    /(?:(?<![가-힣])(?:제|지하 ?|지층 ?)?[b비지]?)?(?:\d+-)?\d+(?:[층호]|(?<![가-힣](?<! 제)\d+)동)(?![가-힣])/g,
     ' ',
   ],
   [/ (?:반?지하|지층)(?![가-힣])/g, ' '],
@@ -48,13 +48,19 @@ const mendJamo = text =>
       : keystrokes;
   });
 
-// 상도1동 is an administrative dong. Addresses are filed under 상도동.
-const toLegalDongs = (text, isPlace) =>
-  text.replace(/([가-힣]{1,4}?)제?\d{1,2}동/g, (written, before) =>
-    [...before].some((_, at) => isPlace(`${before.slice(at)}동`))
-      ? `${before}동`
-      : written,
-  );
+// Two syllables at the end of a longer word are too often a place by chance.
+const endsWithPlace = (text, isPlace) =>
+  isPlace(text) || [...text.slice(2)].some((_, at) => isPlace(text.slice(at)));
+
+// 상도1동 is a legal dong with lots of its own, 화곡1동 is an administrative
+// dong filed under 화곡동, and 현대1동 is a block of 현대.
+const settleNumberedDongs = (text, isPlace) =>
+  text.replace(/([가-힣]{1,4}?)제?\d+동/g, (written, before) => {
+    if (endsWithPlace(written, isPlace) || before === '제') {
+      return written;
+    }
+    return endsWithPlace(`${before}동`, isPlace) ? `${before}동` : `${before} `;
+  });
 
 const placeAtStart = (text, isPlace) => {
   for (let end = Math.min(text.length, LONGEST_PLACE_WORD); end > 1; end--) {
@@ -110,7 +116,7 @@ export const parseQuery = (query, isPlace) => {
   const folded = fold(mendJamo(query));
   const cleaned = REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    toLegalDongs(folded, isPlace),
+    settleNumberedDongs(folded, isPlace),
   );
   const split = splitTerms(cleaned);
   const unbracketed = cleaned.replace(/[([][^)\]]*[)\]]?/g, ' ');

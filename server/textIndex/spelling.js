@@ -17,7 +17,9 @@ export const fold = text =>
   text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[‐-―−]/g, '-');
+    .replace(/[‐-―−]/g, '-')
+    // Roads named after a date: 4.19로, 3·15대로.
+    .replace(/(?<=\d)[.·](?=\d+[가-힣]*로)/g, '');
 
 // Only a dash after a digit belongs to a word.
 export const wordsOf = folded =>
