@@ -1,11 +1,12 @@
 import { passwordChangeForm } from '../../domain/account.js';
 import { ApiError } from '../http/errors.js';
+import { leaveMarketplace } from '../offices/removeOffice.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { throttled } from './throttle.js';
 import { findUser, presentUser, replacePassword } from './users.js';
 
 export const accountRoutes = async app => {
-  const { db } = app;
+  const { db, clock } = app;
 
   app.get(
     '/account',
@@ -50,7 +51,10 @@ export const accountRoutes = async app => {
       schema: { summary: 'Delete the account and all that it owns' },
     },
     async (request, reply) => {
-      await db.deleteFrom('users').where('id', '=', request.user.id).execute();
+      await db.transaction().execute(async trx => {
+        await leaveMarketplace(trx, clock, request.user.id);
+        await trx.deleteFrom('users').where('id', '=', request.user.id).execute();
+      });
       reply.code(204);
     },
   );
