@@ -1,48 +1,26 @@
-import { sql } from 'kysely';
-import { isPostgres } from '../db/dialect.js';
+import { figuresAreDue } from '../figures/refreshFigures.js';
+import { withLoadLock } from '../loader/loadLock.js';
 import { fromEachSubject } from '../subjects.js';
 
+// On a new day, and after a load that died before its figures were stored.
 export const isDailyWorkDue = async ({ db, clock }) =>
-  !(await db
-    .selectFrom('dailyRuns')
-    .select('date')
-    .where('date', '=', clock.today())
-    .executeTakeFirst());
+  (await figuresAreDue({ db, clock })) ||
+  !(await db.selectFrom('dailyRuns').select('date').where('date', '=', clock.today()).executeTakeFirst());
 
-// Of the processes that share a PostgreSQL, one does the work and the others
-// pass. The lock ends with its connection, so a crash leaves none behind.
-const inOneProcess = (db, work) => {
-  if (!isPostgres(db)) {
-    return work();
+const workIfDue = async ({ db, clock }) => {
+  const date = clock.today();
+  if (!(await isDailyWorkDue({ db, clock }))) {
+    return;
   }
-  return db.connection().execute(async connection => {
-    const lock = sql`hashtext('daily work')`;
-    const { rows } =
-      await sql`select pg_try_advisory_lock(${lock}) as taken`.execute(
-        connection,
-      );
-    if (rows[0].taken) {
-      await work().finally(() =>
-        sql`select pg_advisory_unlock(${lock})`.execute(connection),
-      );
-    }
+  for (const job of await fromEachSubject('daily.js')) {
+    await job({ db, clock });
+  }
+  await db.transaction().execute(async trx => {
+    await trx.deleteFrom('dailyRuns').execute();
+    await trx.insertInto('dailyRuns').values({ date, finishedAt: clock.now() }).execute();
   });
 };
 
-export const runDailyWork = ({ db, clock }) =>
-  inOneProcess(db, async () => {
-    const date = clock.today();
-    if (!(await isDailyWorkDue({ db, clock }))) {
-      return;
-    }
-    for (const job of await fromEachSubject('daily.js')) {
-      await job({ db, clock });
-    }
-    await db.transaction().execute(async trx => {
-      await trx.deleteFrom('dailyRuns').execute();
-      await trx
-        .insertInto('dailyRuns')
-        .values({ date, finishedAt: clock.now() })
-        .execute();
-    });
-  });
+// Under the load lock, so that of several processes only the first does it.
+export const runDailyWork = (store, onWait) =>
+  withLoadLock(store, db => workIfDue({ db, clock: store.clock }), onWait);
