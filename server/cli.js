@@ -1,13 +1,19 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { addBackupCommand } from './commands/backup.js';
+import { addLoadCommand } from './commands/load.js';
+import { addMoveCommand } from './commands/moveToPostgres.js';
 import { addServerCommand } from './commands/server.js';
+import { addStartCommand } from './commands/start.js';
 
 program
   .name('listing-analyzer')
   .description('The Real Estate Listing Analyzer server');
+addStartCommand(program);
 addServerCommand(program);
+addLoadCommand(program);
 addBackupCommand(program);
+addMoveCommand(program);
 
 try {
   await program.parseAsync();

@@ -53,7 +53,10 @@ export const accountRoutes = async app => {
     async (request, reply) => {
       await db.transaction().execute(async trx => {
         await leaveMarketplace(trx, clock, request.user.id);
-        await trx.deleteFrom('users').where('id', '=', request.user.id).execute();
+        await trx
+          .deleteFrom('users')
+          .where('id', '=', request.user.id)
+          .execute();
       });
       reply.code(204);
     },

@@ -11,12 +11,17 @@ const ROWS_PER_COPY = 1000;
 const tablesInOrder = source => {
   const ordered = new Set();
   const visit = table => {
-    const parents = source.prepare('select "table" from pragma_foreign_key_list(?)').pluck().all(table);
+    const parents = source
+      .prepare('select "table" from pragma_foreign_key_list(?)')
+      .pluck()
+      .all(table);
     parents.filter(parent => parent !== table).forEach(visit);
     ordered.add(table);
   };
   source
-    .prepare("select name from sqlite_schema where type = 'table' and name not glob 'sqlite_*' and name not glob 'kysely_*'")
+    .prepare(
+      "select name from sqlite_schema where type = 'table' and name not glob 'sqlite_*' and name not glob 'kysely_*'",
+    )
     .pluck()
     .all()
     .forEach(visit);
@@ -26,7 +31,9 @@ const tablesInOrder = source => {
 const refuseIfUsed = async trx => {
   for (const table of ['users', 'loads']) {
     if (await trx.selectFrom(table).select('id').limit(1).executeTakeFirst()) {
-      throw new Error(`The PostgreSQL database already has ${table}; move into an empty one`);
+      throw new Error(
+        `The PostgreSQL database already has ${table}; move into an empty one`,
+      );
     }
   }
 };
@@ -50,12 +57,18 @@ const copyStore = async (source, trx, onTable) => {
   await refuseIfUsed(trx);
   const tables = tablesInOrder(source);
   // A server that was only started on it has left its bookkeeping.
-  await sql`truncate ${sql.join(tables.map(table => sql.table(table)))}`.execute(trx);
+  await sql`truncate ${sql.join(tables.map(table => sql.table(table)))}`.execute(
+    trx,
+  );
   for (const table of tables) {
     onTable(table, await copyTable(source, trx, table));
   }
-  for (const { name, seq } of source.prepare('select * from sqlite_sequence').all()) {
-    await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), 'id'), ${seq + 1}, false)`.execute(trx);
+  for (const { name, seq } of source
+    .prepare('select * from sqlite_sequence')
+    .all()) {
+    await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), 'id'), ${seq + 1}, false)`.execute(
+      trx,
+    );
   }
   await sql`analyze`.execute(trx);
 };
@@ -74,7 +87,9 @@ export const moveToPostgres = async (file, url, onTable) => {
     source.exec('pragma locking_mode = exclusive; begin exclusive');
     await target.transaction().execute(trx => copyStore(source, trx, onTable));
   } catch (error) {
-    throw error.code === 'SQLITE_BUSY' ? new Error('The embedded store is in use; stop the server first') : error;
+    throw error.code === 'SQLITE_BUSY'
+      ? new Error('The embedded store is in use; stop the server first')
+      : error;
   } finally {
     source.close();
     await target.destroy();

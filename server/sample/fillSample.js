@@ -10,7 +10,10 @@ import { writeSchematicBackdrop } from './schematicBackdrop.js';
 import { SEOUL_DONGS } from './seoulDongs.js';
 
 const SEED = 2027;
-const IN_EACH_DONG = { count: 10, types: ['apartment', 'apartment', 'apartment', 'officetel', 'villa', 'villa'] };
+const IN_EACH_DONG = {
+  count: 10,
+  types: ['apartment', 'apartment', 'apartment', 'officetel', 'villa', 'villa'],
+};
 const OFFICES_PER_COMPLEX = 0.35;
 const LISTINGS_PER_COMPLEX = 3;
 
@@ -20,7 +23,9 @@ const loadInventedSeoul = async ({ clock, location }, dice, load) => {
   await writeOfficialFiles(folder, {
     dice,
     dongs: SEOUL_DONGS,
-    complexes: SEOUL_DONGS.flatMap(dong => inventComplexes(dice, dong, IN_EACH_DONG)),
+    complexes: SEOUL_DONGS.flatMap(dong =>
+      inventComplexes(dice, dong, IN_EACH_DONG),
+    ),
     today: clock.today(),
     days: 730,
     turnover: 0.11,
@@ -43,7 +48,11 @@ export const fillSample = async (store, { paths, password, load }) => {
   if (!complexes) {
     throw new Error('No deals were loaded, so there is nothing to try');
   }
-  const offices = await inventOffices(store, dice, complexes * OFFICES_PER_COMPLEX);
+  const offices = await inventOffices(
+    store,
+    dice,
+    complexes * OFFICES_PER_COMPLEX,
+  );
   await inventListings(store, dice, complexes * LISTINGS_PER_COMPLEX, offices);
   await addSampleAccounts(store, password);
 };

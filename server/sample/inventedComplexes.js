@@ -2,9 +2,33 @@ import { inventComplexName, inventRoadName } from './inventedNames.js';
 
 // `lines` is how many homes a building has on each floor.
 const SHAPES = {
-  apartment: { areas: [[59, 84], [59, 84, 114], [49, 59], [74, 84, 101], [84, 134]], floors: [12, 25], buildings: [2, 6], lines: 4, priceShare: 1 },
-  officetel: { areas: [[24], [22, 29], [29, 44]], floors: [10, 20], buildings: [1, 1], lines: 12, priceShare: 0.7 },
-  villa: { areas: [[29, 44], [39, 59], [45], [52, 73]], floors: [3, 5], buildings: [1, 1], lines: 3, priceShare: 0.55 },
+  apartment: {
+    areas: [
+      [59, 84],
+      [59, 84, 114],
+      [49, 59],
+      [74, 84, 101],
+      [84, 134],
+    ],
+    floors: [12, 25],
+    buildings: [2, 6],
+    lines: 4,
+    priceShare: 1,
+  },
+  officetel: {
+    areas: [[24], [22, 29], [29, 44]],
+    floors: [10, 20],
+    buildings: [1, 1],
+    lines: 12,
+    priceShare: 0.7,
+  },
+  villa: {
+    areas: [[29, 44], [39, 59], [45], [52, 73]],
+    floors: [3, 5],
+    buildings: [1, 1],
+    lines: 3,
+    priceShare: 0.55,
+  },
 };
 
 const SCATTER_DEGREES = 0.0042;
@@ -29,12 +53,15 @@ export const inventComplexes = (dice, dong, { count, types }) =>
       road: `${inventRoadName(dice, dong)} ${index * 3 + dice.whole(1, 3)}`,
       lat: dong.lat + scatter(),
       lng: dong.lng + scatter(),
-      areas: dice.pick(shape.areas).map(area => (area * 100 + dice.whole(50, 99)) / 100),
+      areas: dice
+        .pick(shape.areas)
+        .map(area => (area * 100 + dice.whole(50, 99)) / 100),
       floors,
       buildings,
       lines: shape.lines,
       households: floors * buildings * shape.lines,
       completionYear,
-      wonPerM2: dong.wonPerM2 * shape.priceShare * newness * dice.around(1, 0.07),
+      wonPerM2:
+        dong.wonPerM2 * shape.priceShare * newness * dice.around(1, 0.07),
     };
   });

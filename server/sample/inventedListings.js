@@ -32,18 +32,33 @@ const soldSizes = ({ db, clock }) =>
 const inventTerms = (dice, averageKrw) => {
   const worth = averageKrw * dice.around(1.01, 0.065);
   if (dice.chance(0.8)) {
-    return { dealType: 'sale', priceKrw: roundedTo(5_000_000, worth), depositKrw: null };
+    return {
+      dealType: 'sale',
+      priceKrw: roundedTo(5_000_000, worth),
+      depositKrw: null,
+    };
   }
   return dice.chance(0.6)
-    ? { dealType: 'jeonse', priceKrw: roundedTo(5_000_000, worth * 0.6), depositKrw: null }
-    : { dealType: 'monthly', priceKrw: roundedTo(50_000, worth / 500), depositKrw: roundedTo(10_000_000, worth / 10) };
+    ? {
+        dealType: 'jeonse',
+        priceKrw: roundedTo(5_000_000, worth * 0.6),
+        depositKrw: null,
+      }
+    : {
+        dealType: 'monthly',
+        priceKrw: roundedTo(50_000, worth / 500),
+        depositKrw: roundedTo(10_000_000, worth / 10),
+      };
 };
 
 const inventListing = (dice, today, size, officeId) => {
   const totalFloors = Math.max(3, size.topFloor);
-  const rooms = 1 + [30, 55, 110].filter(from => toM2(size.areaCm2) >= from).length;
+  const rooms =
+    1 + [30, 55, 110].filter(from => toM2(size.areaCm2) >= from).length;
   // A few pass 90 days, and a few lack ad items, for the listing check to find.
-  const updatedAt = startOfKoreanDay(addDays(today, -Math.floor(dice.fraction() ** 3 * 100)));
+  const updatedAt = startOfKoreanDay(
+    addDays(today, -Math.floor(dice.fraction() ** 3 * 100)),
+  );
   const thorough = dice.chance(0.85);
   return {
     officeId,
@@ -55,7 +70,8 @@ const inventListing = (dice, today, size, officeId) => {
     status: dice.chance(0.08) ? dice.pick(['reserved', 'closed']) : 'active',
     tenantInPlace: Number(dice.chance(0.15)),
     totalFloors,
-    approvalDate: thorough && size.completionYear ? `${size.completionYear}-06-30` : null,
+    approvalDate:
+      thorough && size.completionYear ? `${size.completionYear}-06-30` : null,
     direction: dice.pick(DIRECTIONS.slice(0, 5)),
     bathrooms: rooms > 2 ? 2 : 1,
     moveInDate: thorough ? addDays(today, dice.whole(14, 120)) : null,
@@ -75,14 +91,28 @@ export const inventListings = async (store, dice, count, officeIdsByDong) => {
 
   for (const slice of slicesOf(sizes)) {
     const listings = slice.flatMap(size =>
-      Array.from({ length: Math.floor(size.sales * perSale + dice.fraction()) }, () =>
-        inventListing(dice, today, size, dice.pick(officeIdsByDong.get(size.dongCode))),
+      Array.from(
+        { length: Math.floor(size.sales * perSale + dice.fraction()) },
+        () =>
+          inventListing(
+            dice,
+            today,
+            size,
+            dice.pick(officeIdsByDong.get(size.dongCode)),
+          ),
       ),
     );
-    await bulkInsert(db, 'listings', Object.keys(listings[0] ?? {}), listings.map(Object.values));
+    await bulkInsert(
+      db,
+      'listings',
+      Object.keys(listings[0] ?? {}),
+      listings.map(Object.values),
+    );
   }
 
-  const ids = (await db.selectFrom('listings').select('id').orderBy('id').execute()).map(({ id }) => id);
+  const ids = (
+    await db.selectFrom('listings').select('id').orderBy('id').execute()
+  ).map(({ id }) => id);
   for (const slice of slicesOf(ids)) {
     await db.transaction().execute(trx => listingsChanged(trx, clock, slice));
   }

@@ -3,20 +3,26 @@ import { addDays } from '../../domain/dates.js';
 const JEONSE_SHARE = { apartment: 0.54, officetel: 0.85, villa: 0.72 };
 const ASSESSED_SHARE = 0.64;
 
-const floorFactor = floor => [0.93, 0.97, 0.97][floor - 1] ?? (floor >= 10 ? 1.01 : 1);
+const floorFactor = floor =>
+  [0.93, 0.97, 0.97][floor - 1] ?? (floor >= 10 ? 1.01 : 1);
 
-const worthOf = (complex, areaM2, floor) => complex.wonPerM2 * areaM2 * floorFactor(floor);
+const worthOf = (complex, areaM2, floor) =>
+  complex.wonPerM2 * areaM2 * floorFactor(floor);
 
 // From -8% to +12% a year, so that the sample has falling and rising districts.
-const yearlyTrendOf = ({ code }) => ((Number(code.slice(0, 5)) % 11) * 2 - 8) / 100;
+const yearlyTrendOf = ({ code }) =>
+  ((Number(code.slice(0, 5)) % 11) * 2 - 8) / 100;
 
 export const datesBack = (today, days) =>
   Array.from({ length: days }, (_, daysAgo) => addDays(today, -daysAgo));
 
 // `turnover` is deals of this kind per home per year.
 export function* inventDeals(dice, complex, { kind, dates, turnover }) {
-  const count = Math.round(((complex.households + 8) * turnover * dates.length) / 365);
-  const share = kind === 'sale' ? 1 : JEONSE_SHARE[complex.type] * dice.around(1, 0.08);
+  const count = Math.round(
+    ((complex.households + 8) * turnover * dates.length) / 365,
+  );
+  const share =
+    kind === 'sale' ? 1 : JEONSE_SHARE[complex.type] * dice.around(1, 0.08);
   const trend = yearlyTrendOf(complex.dong);
   for (let made = 0; made < count; made += 1) {
     const daysAgo = dice.whole(0, dates.length - 1);
@@ -43,8 +49,15 @@ export function* inventAssessedUnits(complex) {
     for (let floor = 1; floor <= complex.floors; floor += 1) {
       for (let line = 1; line <= complex.lines; line += 1) {
         const areaM2 = complex.areas[line % complex.areas.length];
-        const millions = Math.round((worthOf(complex, areaM2, floor) * ASSESSED_SHARE) / 1_000_000);
-        yield { building, unit: floor * 100 + line, areaM2, priceKrw: millions * 1_000_000 };
+        const millions = Math.round(
+          (worthOf(complex, areaM2, floor) * ASSESSED_SHARE) / 1_000_000,
+        );
+        yield {
+          building,
+          unit: floor * 100 + line,
+          areaM2,
+          priceKrw: millions * 1_000_000,
+        };
       }
     }
   }

@@ -5,11 +5,19 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import Papa from 'papaparse';
 import { addMonths } from '../../domain/dates.js';
-import { datesBack, inventAssessedUnits, inventDeals } from './inventedPrices.js';
+import {
+  datesBack,
+  inventAssessedUnits,
+  inventDeals,
+} from './inventedPrices.js';
 import * as layouts from './officialLayouts.js';
 
 const ROWS_PER_WRITE = 2000;
-const TYPE_NAMES = { apartment: '아파트', officetel: '오피스텔', villa: '연립다세대' };
+const TYPE_NAMES = {
+  apartment: '아파트',
+  officetel: '오피스텔',
+  villa: '연립다세대',
+};
 const DEAL_FILES = [
   { kind: 'sale', title: '매매', layoutOf: layouts.saleLayout },
   { kind: 'jeonse', title: '전월세', layoutOf: layouts.rentLayout },
@@ -41,9 +49,15 @@ function* ofEach(complexes, recordsOf) {
   }
 }
 
-export const writeOfficialFiles = async (folder, { dice, dongs, complexes, today, days, turnover }) => {
+export const writeOfficialFiles = async (
+  folder,
+  { dice, dongs, complexes, today, days, turnover },
+) => {
   const write = (name, layout, records, notice = []) =>
-    pipeline(tableText(layout, records, notice), createWriteStream(path.join(folder, `${name}.csv`)));
+    pipeline(
+      tableText(layout, records, notice),
+      createWriteStream(path.join(folder, `${name}.csv`)),
+    );
 
   // Officetels are not housing in law, so neither file below lists them.
   const housing = complexes
@@ -52,18 +66,34 @@ export const writeOfficialFiles = async (folder, { dice, dongs, complexes, today
   // A year's assessed prices come out at the end of April.
   const assessedYear = addMonths(today, -4).slice(0, 4);
   await write('sample-register', layouts.registerLayout, housing);
-  await write('sample-assessed', layouts.assessedLayout(assessedYear), ofEach(housing, inventAssessedUnits));
+  await write(
+    'sample-assessed',
+    layouts.assessedLayout(assessedYear),
+    ofEach(housing, inventAssessedUnits),
+  );
 
-  await write('sample-legal-dongs', layouts.legalDongLayout, layouts.legalDongRecords(dongs));
+  await write(
+    'sample-legal-dongs',
+    layouts.legalDongLayout,
+    layouts.legalDongRecords(dongs),
+  );
   await write('sample-coordinates', layouts.coordinateLayout, complexes);
-  await write('sample-schools', layouts.schoolLayout, dongs.map(dong => ({ ...dong, asOf: today })));
+  await write(
+    'sample-schools',
+    layouts.schoolLayout,
+    dongs.map(dong => ({ ...dong, asOf: today })),
+  );
 
   const dates = datesBack(today, days);
   for (const [type, typeName] of Object.entries(TYPE_NAMES)) {
     const ofType = complexes.filter(complex => complex.type === type);
     for (const { kind, title, layoutOf } of DEAL_FILES) {
-      const deals = ofEach(ofType, complex => inventDeals(dice, complex, { kind, dates, turnover }));
-      await write(`sample-deals-${type}-${kind}`, layoutOf(type), deals, [[`실거래구분 : ${typeName}(${title})`]]);
+      const deals = ofEach(ofType, complex =>
+        inventDeals(dice, complex, { kind, dates, turnover }),
+      );
+      await write(`sample-deals-${type}-${kind}`, layoutOf(type), deals, [
+        [`실거래구분 : ${typeName}(${title})`],
+      ]);
     }
   }
 };

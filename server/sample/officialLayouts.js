@@ -1,7 +1,9 @@
 // The government's file layouts: for each column, how a record fills it.
 
-const regionOf = ({ province, district, name }) => `${province} ${district} ${name}`;
-const lotOf = ({ mainLot, subLot }) => (subLot ? `${mainLot}-${subLot}` : mainLot);
+const regionOf = ({ province, district, name }) =>
+  `${province} ${district} ${name}`;
+const lotOf = ({ mainLot, subLot }) =>
+  subLot ? `${mainLot}-${subLot}` : mainLot;
 const addressOf = complex => `${regionOf(complex.dong)} ${lotOf(complex)}`;
 const padded = (number, width) => String(number).padStart(width, '0');
 const grouped = new Intl.NumberFormat('en-US').format;
@@ -27,7 +29,8 @@ export const saleLayout = type => ({
   '거래금액(만원)': manwon,
   매수자: () => '개인',
   매도자: () => '개인',
-  해제사유발생일: deal => (deal.cancelled ? deal.date.replaceAll('-', '') : '-'),
+  해제사유발생일: deal =>
+    deal.cancelled ? deal.date.replaceAll('-', '') : '-',
   거래유형: deal => (deal.direct ? '직거래' : '중개거래'),
   중개사소재지: deal => (deal.direct ? '-' : deal.complex.dong.district),
 });
@@ -52,7 +55,10 @@ export const legalDongRecords = dongs =>
   new Map(
     dongs.flatMap(dong => [
       [dong.code.slice(0, 2).padEnd(10, '0'), dong.province],
-      [dong.code.slice(0, 5).padEnd(10, '0'), `${dong.province} ${dong.district}`],
+      [
+        dong.code.slice(0, 5).padEnd(10, '0'),
+        `${dong.province} ${dong.district}`,
+      ],
       [dong.code, regionOf(dong)],
     ]),
   );
@@ -64,8 +70,10 @@ export const coordinateLayout = {
 };
 
 export const registerLayout = {
-  단지고유번호: complex => `${complex.dong.code.slice(0, 5)}1${padded(complex.serial, 8)}`,
-  필지고유번호: complex => `${complex.dong.code}1${padded(complex.mainLot, 4)}${padded(complex.subLot, 4)}`,
+  단지고유번호: complex =>
+    `${complex.dong.code.slice(0, 5)}1${padded(complex.serial, 8)}`,
+  필지고유번호: complex =>
+    `${complex.dong.code}1${padded(complex.mainLot, 4)}${padded(complex.subLot, 4)}`,
   주소: addressOf,
   단지명_공시가격: complex => complex.name,
   단지명_건축물대장: complex => complex.name,
@@ -91,7 +99,8 @@ export const assessedLayout = year => ({
   기준연도: () => year,
   기준월: () => 1,
   법정동코드: ({ complex }) => complex.dong.code,
-  도로명주소: ({ complex: { dong, road } }) => `${dong.province} ${dong.district} ${road}`,
+  도로명주소: ({ complex: { dong, road } }) =>
+    `${dong.province} ${dong.district} ${road}`,
   시도: ({ complex }) => complex.dong.province,
   시군구: ({ complex }) => complex.dong.district,
   읍면: () => '',

@@ -1,6 +1,10 @@
 // One account for each role, with enough of its own to try every screen.
 import { createUser } from '../accounts/users.js';
-import { isPublic, presentListing, selectListings } from '../figures/listingQuery.js';
+import {
+  isPublic,
+  presentListing,
+  selectListings,
+} from '../figures/listingQuery.js';
 import { sendProposal } from '../requests/proposalChanges.js';
 import { createRequest } from '../requests/requestChanges.js';
 
@@ -40,11 +44,19 @@ const requestFor = listing => ({
 const applyAsOffice = async ({ db, clock }, dongCode) => {
   const { id } = await db
     .insertInto('offices')
-    .values({ name: '새싹공인중개사사무소', registrationNo: '00000-0000-00000', phone: '02-0000-0000', createdAt: clock.now() })
+    .values({
+      name: '새싹공인중개사사무소',
+      registrationNo: '00000-0000-00000',
+      phone: '02-0000-0000',
+      createdAt: clock.now(),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   if (dongCode) {
-    await db.insertInto('officeDongs').values({ officeId: id, dongCode }).execute();
+    await db
+      .insertInto('officeDongs')
+      .values({ officeId: id, dongCode })
+      .execute();
   }
   return id;
 };
@@ -52,8 +64,15 @@ const applyAsOffice = async ({ db, clock }, dongCode) => {
 export const addSampleAccounts = async (store, password) => {
   const { db, clock } = store;
   const addUser = async (role, officeId = null) => {
-    const { id } = await createUser(db, clock, { ...SAMPLE_ACCOUNTS[role], password });
-    await db.updateTable('users').set({ officeId }).where('id', '=', id).execute();
+    const { id } = await createUser(db, clock, {
+      ...SAMPLE_ACCOUNTS[role],
+      password,
+    });
+    await db
+      .updateTable('users')
+      .set({ officeId })
+      .where('id', '=', id)
+      .execute();
     return { id };
   };
 
@@ -66,7 +85,12 @@ export const addSampleAccounts = async (store, password) => {
 
   await db.transaction().execute(async trx => {
     for (const listing of listings.filter(({ dongCode }) => dongCode)) {
-      const request = await createRequest(trx, clock, seeker.id, requestFor(listing));
+      const request = await createRequest(
+        trx,
+        clock,
+        seeker.id,
+        requestFor(listing),
+      );
       if (listing === offered) {
         await sendProposal(trx, clock, agent, {
           requestId: request.id,

@@ -30,17 +30,18 @@ const DISTRICTS = [
   ['강동구', 11740, 15, '고덕동 102 37.557 127.158, 길동 105 37.537 127.145, 천호동 109 37.543 127.130'],
 ];
 
-export const SEOUL_DONGS = DISTRICTS.flatMap(([district, districtCode, millionsPerM2, dongs]) =>
-  dongs.split(', ').map(entry => {
-    const [name, code, lat, lng] = entry.split(' ');
-    return {
-      code: `${districtCode}${code}00`,
-      province: '서울특별시',
-      district,
-      name,
-      lat: Number(lat),
-      lng: Number(lng),
-      wonPerM2: millionsPerM2 * 1_000_000,
-    };
-  }),
+export const SEOUL_DONGS = DISTRICTS.flatMap(
+  ([district, districtCode, millionsPerM2, dongs]) =>
+    dongs.split(', ').map(entry => {
+      const [name, code, lat, lng] = entry.split(' ');
+      return {
+        code: `${districtCode}${code}00`,
+        province: '서울특별시',
+        district,
+        name,
+        lat: Number(lat),
+        lng: Number(lng),
+        wonPerM2: millionsPerM2 * 1_000_000,
+      };
+    }),
 );

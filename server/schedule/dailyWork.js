@@ -5,7 +5,11 @@ import { fromEachSubject } from '../subjects.js';
 // On a new day, and after a load that died before its figures were stored.
 export const isDailyWorkDue = async ({ db, clock }) =>
   (await figuresAreDue({ db, clock })) ||
-  !(await db.selectFrom('dailyRuns').select('date').where('date', '=', clock.today()).executeTakeFirst());
+  !(await db
+    .selectFrom('dailyRuns')
+    .select('date')
+    .where('date', '=', clock.today())
+    .executeTakeFirst());
 
 const workIfDue = async ({ db, clock }) => {
   const date = clock.today();
@@ -17,7 +21,10 @@ const workIfDue = async ({ db, clock }) => {
   }
   await db.transaction().execute(async trx => {
     await trx.deleteFrom('dailyRuns').execute();
-    await trx.insertInto('dailyRuns').values({ date, finishedAt: clock.now() }).execute();
+    await trx
+      .insertInto('dailyRuns')
+      .values({ date, finishedAt: clock.now() })
+      .execute();
   });
 };
 

@@ -5,4 +5,6 @@ import { runDailyWork } from './dailyWork.js';
 
 const { location, today } = workerData;
 const db = await openStore(location);
-await runDailyWork({ db, location, clock: createClock(today) }, () => parentPort.postMessage('waiting')).finally(() => db.destroy());
+await runDailyWork({ db, location, clock: createClock(today) }, () =>
+  parentPort.postMessage('waiting'),
+).finally(() => db.destroy());

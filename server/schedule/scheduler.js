@@ -22,7 +22,9 @@ export const scheduleDailyWork = ({ db, clock, location, log }) => {
         await once(worker, 'exit');
       }
     } catch (error) {
-      log.error(`The daily refresh failed and will be tried again: ${error.message}`);
+      log.error(
+        `The daily refresh failed and will be tried again: ${error.message}`,
+      );
     }
     onSettled?.();
     timer = stopped ? undefined : setTimeout(runIfDue, CHECK_MS);
