@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PaneTabs } from '../../components';
+import CostPane from './cost/CostPane';
 
 const CheckScreen = () => {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ const CheckScreen = () => {
     {
       value: 'cost',
       label: t('common.panes.cost'),
-      content: null,
+      content: <CostPane />,
     },
   ];
   return <PaneTabs title={t('common.tabs.Check')} panes={panes} />;
