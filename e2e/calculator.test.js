@@ -4,13 +4,22 @@ import { seedOperator } from '../server/testing/seedPeople.js';
 import { CHEONGUN, seedDong } from '../server/testing/seedPlaces.js';
 import { startTestServer, TODAY } from '../server/testing/testServer.js';
 import { checkAccessibility } from './support/accessibility.js';
-import { button, field, openApp, SMALL_PHONE, tab, text } from './support/app.js';
-import { pickDong } from './support/regions.js';
+import {
+  button,
+  field,
+  openApp,
+  SMALL_PHONE,
+  tab,
+  text,
+} from './support/app.js';
+import { pickDong, regionButton } from './support/regions.js';
 
-const line = (page, label, amount) => text(text(page, label).locator('..'), amount).first().waitFor();
+const line = (page, label, amount) =>
+  text(text(page, label).locator('..'), amount).first().waitFor();
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-const cashBar = page => page.getByRole('status').filter({ hasText: 'Cash needed' });
+const cashBar = page =>
+  page.getByRole('status').filter({ hasText: 'Cash needed' });
 
 const openCalculator = async (t, server) => {
   const page = await openApp(t, server, { path: 'check/cost' });
@@ -61,14 +70,19 @@ test('wrong input shows its error under the field, and no total', async t => {
 test('a picked region brings the surcharge and the loan limit, in Korean on a small phone', async t => {
   const server = await startTestServer(t);
   await seedDong(server);
-  const page = await openApp(t, server, { path: 'check/cost', language: 'ko', viewport: SMALL_PHONE, colorScheme: 'dark' });
+  const page = await openApp(t, server, {
+    path: 'check/cost',
+    language: 'ko',
+    viewport: SMALL_PHONE,
+    colorScheme: 'dark',
+  });
   await field(page, '매매가').fill('9억1천');
   await field(page, '전용면적').fill('84');
   await radio(page, '2주택').click();
   await line(page, '취득세', '27,300,000원');
   await page.getByText('9억 미만이면 중개보수 상한이 0.4%').waitFor();
 
-  await button(page, '지역').click();
+  await regionButton(page, '지역').click();
   await button(page, '서울특별시').waitFor();
   await checkAccessibility(page);
   await pickDong(page, CHEONGUN);
@@ -100,7 +114,10 @@ test("a table changed on the server changes the app's answer, which then holds o
   await line(page, 'Brokerage fee', '₩1,750,000');
 
   await page.waitForFunction(() => localStorage.answers?.includes('0.35'));
-  await page.route(url => !url.pathname.startsWith('/app/'), route => route.abort());
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort(),
+  );
   await page.goto('/app/calculator?priceKrw=400000000&areaM2=59');
   await text(page, 'Offline').waitFor();
   await line(page, 'Brokerage fee', '₩1,400,000');

@@ -1,5 +1,8 @@
 import { button } from './app.js';
 
+export const regionButton = (page, label) =>
+  page.getByRole('button', { name: `${label}: ` });
+
 // Walks the open region sheet to a dong of seedPlaces.js.
 export const pickDong = async (page, { fullName }) => {
   const [province, ...rest] = fullName.split(' ');

@@ -16,7 +16,7 @@ const RegionButton = ({
   return (
     <Row gap="xs" style={[styles.box, style]}>
       <Touchable
-        label={value ? `${label}: ${value}` : label}
+        label={`${label}: ${value ?? placeholder}`}
         onPress={onPress}
         style={styles.target}
       >

@@ -41,7 +41,7 @@ const SeveralDongs = () => (
 
 test('picks a dong, reopens beside it, widens to the province and clears', async () => {
   await renderScreen(OneRegion, { routes });
-  await press('Region', '서울특별시', '종로구', '2가');
+  await press('Region: Choose a region', '서울특별시', '종로구', '2가');
   await press(
     'Region: 서울특별시 종로구 2가',
     'Change 종로구',
@@ -53,7 +53,7 @@ test('picks a dong, reopens beside it, widens to the province and clears', async
 
 test('takes ten dongs and no more', async () => {
   await renderScreen(SeveralDongs, { routes });
-  await press('Dongs', '서울특별시', '종로구');
+  await press(/^Dongs:/, '서울특별시', '종로구');
   await press(...CHILDREN[1111000000].slice(0, 10).map(({ name }) => name));
   expect(screen.getByRole('button', { name: '11가' })).toBeDisabled();
   await press('3가', '11가', 'Done (10/10)');
@@ -63,6 +63,6 @@ test('takes ten dongs and no more', async () => {
 
 test('says so when no regions are loaded', async () => {
   await renderScreen(OneRegion, { routes: { 'GET /regions': { items: [] } } });
-  await press('Region');
+  await press('Region: Choose a region');
   expect(await screen.findByText('No regions yet')).toBeOnTheScreen();
 });

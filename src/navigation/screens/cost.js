@@ -1,5 +1,10 @@
 import CalculatorScreen from '../../screens/checks/cost/CalculatorScreen';
 
 export default [
-  { name: 'Calculator', component: CalculatorScreen, path: 'calculator', parse: { priceKrw: Number, areaM2: Number } },
+  {
+    name: 'Calculator',
+    component: CalculatorScreen,
+    path: 'calculator',
+    parse: { priceKrw: Number, areaM2: Number },
+  },
 ];

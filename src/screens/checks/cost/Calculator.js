@@ -16,18 +16,40 @@ const Calculator = ({ home, rates, children }) => {
   const formHeight = useRef(Infinity);
   const [atResult, setAtResult] = useState(false);
 
-  const followScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
-    setAtResult(contentOffset.y + layoutMeasurement.height / 2 > formHeight.current);
+  const followScroll = ({
+    nativeEvent: { contentOffset, layoutMeasurement },
+  }) =>
+    setAtResult(
+      contentOffset.y + layoutMeasurement.height / 2 > formHeight.current,
+    );
   const jump = () => {
     Keyboard.dismiss();
-    page.current.scrollTo({ y: atResult ? 0 : formHeight.current + space.gutter });
+    page.current.scrollTo({
+      y: atResult ? 0 : formHeight.current + space.gutter,
+    });
   };
 
   return (
     <Form form={form}>
-      <Body ref={page} onScroll={followScroll} scrollEventThrottle={16}
-        footer={<CashBar cost={cost} wrongField={wrongField} atResult={atResult} onJump={jump} />}>
-        <View style={styles.form} onLayout={({ nativeEvent }) => { formHeight.current = nativeEvent.layout.height; }}>
+      <Body
+        ref={page}
+        onScroll={followScroll}
+        scrollEventThrottle={16}
+        footer={
+          <CashBar
+            cost={cost}
+            wrongField={wrongField}
+            atResult={atResult}
+            onJump={jump}
+          />
+        }
+      >
+        <View
+          style={styles.form}
+          onLayout={({ nativeEvent }) => {
+            formHeight.current = nativeEvent.layout.height;
+          }}
+        >
           {children}
           <MainFields cost={cost} />
           <MoreFields purchase={purchase} rates={rates} />

@@ -10,7 +10,11 @@ import Calculator from './Calculator';
 // `home` fills the form: { priceKrw, areaM2, type, dongCode }.
 const CostPane = ({ home = {} }) => {
   const { t } = useTranslation();
-  const { data, error, isFetched, refetch } = useApiQuery(['rates'], fetchRates, { meta: { impersonal: true } });
+  const { data, error, isFetched, refetch } = useApiQuery(
+    ['rates'],
+    fetchRates,
+    { meta: { impersonal: true } },
+  );
   const shipped = useMemo(() => ratesOn(koreanDate(Date.now())), []);
   if (!data && !isFetched) {
     return <LoadingState />;
@@ -18,7 +22,9 @@ const CostPane = ({ home = {} }) => {
   return (
     <Calculator home={home} rates={data ?? shipped}>
       {!data && <Note tone="caution">{t('cost.shippedRates')}</Note>}
-      {error && error.code !== 'offline' && <ErrorState compact error={error} onRetry={refetch} />}
+      {error && error.code !== 'offline' && (
+        <ErrorState compact error={error} onRetry={refetch} />
+      )}
     </Calculator>
   );
 };

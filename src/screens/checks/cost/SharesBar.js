@@ -5,7 +5,11 @@ import { AppText, Row } from '../../../components';
 import { radius, space, useColors } from '../../../constants/theme';
 
 const PARTS = [
-  { name: 'taxes', color: 'fill', lines: ['acquisitionTax', 'educationTax', 'ruralTax'] },
+  {
+    name: 'taxes',
+    color: 'fill',
+    lines: ['acquisitionTax', 'educationTax', 'ruralTax'],
+  },
   { name: 'brokerage', color: 'call', lines: ['brokerageFee', 'brokerageVat'] },
   { name: 'bond', color: 'fieldEdge', lines: ['bondCost'] },
   { name: 'registration', color: 'text', lines: ['registration'] },
@@ -22,7 +26,9 @@ const SharesBar = ({ cost }) => {
   return (
     <View accessible style={styles.chart}>
       <View style={styles.bar}>
-        {shares.map(({ name, paint, pct }) => <View key={name} style={[styles.part, paint, { flex: pct }]} />)}
+        {shares.map(({ name, paint, pct }) => (
+          <View key={name} style={[styles.part, paint, { flex: pct }]} />
+        ))}
       </View>
       <View style={styles.legend}>
         {shares.map(({ name, paint, pct }) => (
@@ -40,7 +46,13 @@ const SharesBar = ({ cost }) => {
 
 const styles = StyleSheet.create({
   chart: { gap: space.sm, marginBottom: space.xs },
-  bar: { height: 14, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radius.pill },
+  bar: {
+    height: 14,
+    flexDirection: 'row',
+    gap: 2,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+  },
   part: { minWidth: 4 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   dot: { width: 8, height: 8, borderRadius: radius.pill },

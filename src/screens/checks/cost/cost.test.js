@@ -11,7 +11,10 @@ const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
 
 test('a listing in Seoul arrives regulated, stays editable, and is shared', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-  await renderScreen(CalculatorScreen, { routes, params: { ...FLAT, dongCode: '1111010100' } });
+  await renderScreen(CalculatorScreen, {
+    routes,
+    params: { ...FLAT, dongCode: '1111010100' },
+  });
   expect(screen.getByRole('switch', { name: 'Regulated area' })).toBeChecked();
   await press('radio', '2 homes');
   expect(screen.getByText('₩40,000,000')).toBeOnTheScreen();
@@ -34,5 +37,6 @@ test('offline from the first start, it answers from the shipped tables and says 
   expect(screen.getByText(/came with the app/)).toBeOnTheScreen();
   await userEvent.paste(screen.getByLabelText('Price'), '5억');
   await userEvent.paste(screen.getByLabelText('Exclusive area'), '84');
-  expect(screen.getAllByText('₩510,059,000')).toHaveLength(2);
+  expect(screen.getByText('₩510,059,000')).toBeOnTheScreen();
+  expect(screen.getByText('≈ ₩510.06M')).toBeOnTheScreen();
 });

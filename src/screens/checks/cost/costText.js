@@ -1,5 +1,8 @@
 // The calculator's answer in words, for the screen and for sharing.
-import { CLOSING_LINES, TOTAL_LINES } from '../../../../domain/cost/purchaseCost';
+import {
+  CLOSING_LINES,
+  TOTAL_LINES,
+} from '../../../../domain/cost/purchaseCost';
 
 // The property type, then the reliefs claimed, or `otherwise` if there are none.
 export const claimsText = (t, purchase, otherwise) => {
@@ -7,7 +10,11 @@ export const claimsText = (t, purchase, otherwise) => {
   if (purchase.type === 'officetel') {
     return type;
   }
-  const claims = ['firstTime', 'childbirth', purchase.homesAfter === 2 && 'temporaryTwoHomes']
+  const claims = [
+    'firstTime',
+    'childbirth',
+    purchase.homesAfter === 2 && 'temporaryTwoHomes',
+  ]
     .filter(name => purchase[name])
     .map(name => t(`cost.fields.${name}`));
   return [type, claims.join(' · ') || otherwise].filter(Boolean).join(' · ');
@@ -21,7 +28,8 @@ const reasonText = (t, format, { code, ...figures }) => {
     [/^(borrower|zone)$/, name => t(`cost.loanCases.${name}`)],
   ];
   const written = Object.entries(figures).map(([name, value]) => {
-    const [, write = String] = writers.find(([names]) => names.test(name)) ?? [];
+    const [, write = String] =
+      writers.find(([names]) => names.test(name)) ?? [];
     return [name, write(value)];
   });
   return t(`cost.reasons.${code}`, Object.fromEntries(written));
@@ -29,12 +37,21 @@ const reasonText = (t, format, { code, ...figures }) => {
 
 // Rows are ValueRow's props.
 export const describeCost = (t, format, purchase, cost) => {
-  const row = (label, krw, more) => ({ label, value: format.fullWon(krw), ...more });
-  const why = line => cost.reasons[line].map(reason => reasonText(t, format, reason)).join(' ');
+  const row = (label, krw, more) => ({
+    label,
+    value: format.fullWon(krw),
+    ...more,
+  });
+  const why = line =>
+    cost.reasons[line].map(reason => reasonText(t, format, reason)).join(' ');
   const rowsOf = lines =>
     lines.filter(why).map(line => {
       const name = t(`cost.lines.${line}`);
-      return row(cost.estimates.includes(line) ? t('cost.estimated', { name }) : name, cost[line], { caption: why(line) });
+      return row(
+        cost.estimates.includes(line) ? t('cost.estimated', { name }) : name,
+        cost[line],
+        { caption: why(line) },
+      );
     });
   return {
     premises: [
@@ -43,14 +60,28 @@ export const describeCost = (t, format, purchase, cost) => {
       t(`cost.homes.${purchase.homesAfter}`),
       purchase.regulated ? t('cost.fields.regulated') : t('cost.notRegulated'),
     ].join(' · '),
-    itemized: [...rowsOf(TOTAL_LINES), row(t('cost.total'), cost.total, { total: true })],
-    closing: [...rowsOf(CLOSING_LINES), row(t('cost.subtotal'), cost.closingCosts, { total: true })],
-    loan: cost.maxLoan === null ? [] : [row(t('cost.maxLoan'), cost.maxLoan, { caption: why('maxLoan') })],
-    loanNote: cost.maxLoan === null ? t('cost.officetelLoan') : t('cost.incomeUnchecked'),
-    shortfall: cost.loanShortfall > 0 && t('cost.shortfall', {
-      amount: format.fullWon(cost.loanShortfall),
-      cash: format.fullWon(cost.cashNeeded + cost.loanShortfall),
-    }),
+    itemized: [
+      ...rowsOf(TOTAL_LINES),
+      row(t('cost.total'), cost.total, { total: true }),
+    ],
+    closing: [
+      ...rowsOf(CLOSING_LINES),
+      row(t('cost.subtotal'), cost.closingCosts, { total: true }),
+    ],
+    loan:
+      cost.maxLoan === null
+        ? []
+        : [row(t('cost.maxLoan'), cost.maxLoan, { caption: why('maxLoan') })],
+    loanNote:
+      cost.maxLoan === null
+        ? t('cost.officetelLoan')
+        : t('cost.incomeUnchecked'),
+    shortfall:
+      cost.loanShortfall > 0 &&
+      t('cost.shortfall', {
+        amount: format.fullWon(cost.loanShortfall),
+        cash: format.fullWon(cost.cashNeeded + cost.loanShortfall),
+      }),
     cash: [
       row(t('cost.fields.priceKrw'), purchase.priceKrw),
       row(t('cost.taxesAndFees'), cost.total),

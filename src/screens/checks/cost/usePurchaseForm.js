@@ -8,12 +8,17 @@ import { useDebounced, useForm } from '../../../hooks';
 const TYPING_PAUSE_MS = 700;
 const UNKNOWN_REGION = { regulated: false, metro: '', capitalArea: '' };
 
-const statusAt = (code, rates) => (code ? regionStatus(code, rates) : UNKNOWN_REGION);
+const statusAt = (code, rates) =>
+  code ? regionStatus(code, rates) : UNKNOWN_REGION;
 
 // Formik's own check lands a render late, which would leave a stale total on screen.
 const readPurchase = values => {
   try {
-    return { purchase: purchaseForm.validateSync(prepareDataForValidation(values), { abortEarly: false }) };
+    return {
+      purchase: purchaseForm.validateSync(prepareDataForValidation(values), {
+        abortEarly: false,
+      }),
+    };
   } catch ({ inner }) {
     return { wrongField: inner.find(({ path }) => values[path] !== '')?.path };
   }
@@ -44,7 +49,11 @@ export const usePurchaseForm = (home, rates) => {
   // The form is never sent, so a field shows its error once the typing pauses.
   const settled = useDebounced(values, TYPING_PAUSE_MS);
   useEffect(() => {
-    setTouched(Object.fromEntries(Object.entries(settled).map(([name, value]) => [name, value !== ''])));
+    setTouched(
+      Object.fromEntries(
+        Object.entries(settled).map(([name, value]) => [name, value !== '']),
+      ),
+    );
   }, [settled, setTouched]);
 
   return { form, ...readPurchase(values) };
