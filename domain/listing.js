@@ -19,6 +19,7 @@ export const LISTING_STATUSES = ['active', 'reserved', 'closed'];
 
 export const MIN_FLOOR = -5;
 export const MAX_FLOOR = 130;
+export const MAX_ROOMS = 20;
 
 export const DIRECTIONS = [
   'south',
@@ -49,7 +50,16 @@ const ABOVE_THE_ROOF = bilingual(
   '총 층수는 해당 층보다 작을 수 없어요',
 );
 
-export const roomsField = () => wholeField(1, 20);
+export const roomsField = () => wholeField(1, MAX_ROOMS);
+
+const DATE_SPELLINGS = /^(\d{4})(?:(\d\d)(\d\d)|\D+(\d\d?)\D+(\d\d?)[.일]?)$/;
+
+// A number pad has no hyphen, and registers print 2004.6.30 or 2004년 6월 30일.
+const typedDateField = () =>
+  dateField().transform(text => {
+    const parts = DATE_SPELLINGS.exec(text?.trim?.())?.slice(1).filter(Boolean);
+    return parts?.map(part => part.padStart(2, '0')).join('-') ?? text;
+  });
 
 // What 공인중개사법 article 18-2 wants in an ad, besides the required fields.
 const adItems = {
@@ -58,10 +68,10 @@ const adItems = {
     ABOVE_THE_ROOF,
     (total, { parent }) => !(total && total < parent.floor),
   ),
-  approvalDate: clearable(dateField()),
+  approvalDate: clearable(typedDateField()),
   direction: clearable(choiceField(DIRECTIONS)),
-  bathrooms: clearable(wholeField(0, 10)),
-  moveInDate: clearable(dateField()),
+  bathrooms: clearable(wholeField(0, MAX_ROOMS)),
+  moveInDate: clearable(typedDateField()),
   parking: clearable(textField(50)),
   maintenanceFeeKrw: clearable(amountField()),
 };

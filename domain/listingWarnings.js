@@ -35,7 +35,11 @@ const priceWarning = ({ priceKrw, averageKrw, checkPrice, estimate }) => {
   return null;
 };
 
-export const ageWarning = (listing, today) => {
+// Why seekers cannot see a listing, or soon will not.
+export const hidingWarning = (listing, today) => {
+  if (listing.hiddenByOperator) {
+    return { kind: 'hiddenByOperator', level: 'danger' };
+  }
   const lastShownOn = lastShownDate(listing);
   const daysLeft = daysBetween(today, lastShownOn);
   if (daysLeft < 0) {
@@ -55,8 +59,7 @@ const LEVELS = ['danger', 'caution', 'info'];
 
 export const listingWarnings = (listing, { today, office, duplicateId }) =>
   [
-    listing.hiddenByOperator && { kind: 'hiddenByOperator', level: 'danger' },
-    ageWarning(listing, today),
+    hidingWarning(listing, today),
     priceWarning(listing),
     duplicateId && { kind: 'duplicate', level: 'caution', duplicateId },
     listing.lat === null && { kind: 'noPosition', level: 'caution' },

@@ -38,7 +38,7 @@ export const requestForm = object({
   dongCodes: dongCodesField().required(REQUIRED),
   type: choiceField(PROPERTY_TYPES).required(REQUIRED),
   dealType: choiceField(DEAL_TYPES).required(REQUIRED),
-  budgetMin: amountField().required(REQUIRED),
+  budgetMin: amountField(),
   budgetMax: upperEnd(priceField(), 'budgetMin'),
   areaMin: areaField().required(REQUIRED),
   areaMax: upperEnd(areaField(), 'areaMin'),

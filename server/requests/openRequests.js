@@ -10,13 +10,9 @@ import {
   findLocalRequest,
   idsInDongsOf,
   isOpen,
+  requireOpen,
   selectRequests,
 } from './requestQuery.js';
-
-const byOffice = (table, officeId) => join =>
-  join
-    .onRef(`${table}.requestId`, '=', 'requests.id')
-    .on(`${table}.officeId`, '=', officeId);
 
 export const listOpenRequests = async (db, clock, agent, paging) => {
   if (!agent.verified) {
@@ -30,13 +26,10 @@ export const listOpenRequests = async (db, clock, agent, paging) => {
     .where('status', '=', 'open');
   const { items, next } = await pageById(
     selectRequests(db)
-      .leftJoin('requestAnswers', byOffice('requestAnswers', officeId))
-      .leftJoin('proposals', byOffice('proposals', officeId))
-      .select([
-        'requestAnswers.officeId as answeredBy',
-        'proposals.id as proposalId',
-        'proposals.status as proposalStatus',
-      ])
+      .leftJoin('requestAnswers', join =>
+        join.onRef('requestAnswers.requestId', '=', 'requests.id').on('requestAnswers.officeId', '=', officeId),
+      )
+      .select('requestAnswers.officeId as answeredBy')
       .where(
         'requests.id',
         'in',
@@ -50,10 +43,6 @@ export const listOpenRequests = async (db, clock, agent, paging) => {
   const requests = items.map(row => ({
     ...conditionsView(clock, row),
     answered: row.answeredBy !== null,
-    proposal: row.proposalId && {
-      id: row.proposalId,
-      status: row.proposalStatus,
-    },
   }));
   return { items: await requestDongs.addTo(db, requests), next };
 };
@@ -70,7 +59,9 @@ const missesOf = request =>
   }).map(([name, met]) => [name, sql`case when ${met} then 0 else 1 end`]);
 
 export const listCandidates = async (db, clock, agent, requestId, paging) => {
-  const misses = missesOf(await findLocalRequest(db, agent, requestId));
+  const wanted = await findLocalRequest(db, agent, requestId);
+  requireOpen(clock, wanted);
+  const misses = missesOf(wanted);
   const { items, next } = await pageByRank(
     selectListingsWith(db, { officeId: agent.officeId, status: 'active' })
       .select(misses.map(([name, missed]) => missed.as(`${name}Missed`)))
@@ -86,5 +77,6 @@ export const listCandidates = async (db, clock, agent, requestId, paging) => {
     ...presentListing(row),
     mismatches: misses.flatMap(([name]) => (row[`${name}Missed`] ? name : [])),
   }));
-  return { items: candidates, next };
+  const [request] = await requestDongs.addTo(db, [conditionsView(clock, wanted)]);
+  return { items: candidates, next, request };
 };

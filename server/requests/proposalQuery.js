@@ -5,8 +5,9 @@ import {
   selectListings,
 } from '../figures/listingQuery.js';
 import { notFound } from '../http/errors.js';
+import { requestDongs } from '../offices/dongSets.js';
 import { pageById } from '../offices/listQueries.js';
-import { isOpen } from './requestQuery.js';
+import { conditionsView, isOpen, selectRequests } from './requestQuery.js';
 
 const build = expressionBuilder();
 
@@ -81,6 +82,16 @@ export const readProposal = async (db, clock, id) => {
   return proposal;
 };
 
+const withRequests = async (db, clock, proposals) => {
+  const ids = proposals.map(proposal => proposal.requestId);
+  const rows = ids.length ? await selectRequests(db).where('id', 'in', ids).execute() : [];
+  const requests = await requestDongs.addTo(db, rows.map(row => conditionsView(clock, row)));
+  return proposals.map(proposal => ({
+    ...proposal,
+    request: requests.find(({ id }) => id === proposal.requestId),
+  }));
+};
+
 export const listProposals = async (db, clock, user, query) => {
   const { requestId, scope = user.verified ? 'sent' : 'received' } = query;
   const proposals = selectProposals(db, clock).$if(Boolean(requestId), all =>
@@ -93,5 +104,6 @@ export const listProposals = async (db, clock, user, query) => {
     'proposals.id',
     query,
   );
-  return { items: await presentProposals(db, clock, items), next };
+  const shown = await presentProposals(db, clock, items);
+  return { items: await withRequests(db, clock, shown), next };
 };

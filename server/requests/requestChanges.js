@@ -10,7 +10,7 @@ import { findOwnRequest, isOpen, requireOpen } from './requestQuery.js';
 const columnsOf = form => ({
   type: form.type,
   dealType: form.dealType,
-  budgetMin: form.budgetMin,
+  budgetMin: form.budgetMin ?? 0,
   budgetMax: form.budgetMax,
   areaMinCm2: toCm2(form.areaMin),
   areaMaxCm2: toCm2(form.areaMax),
@@ -46,6 +46,7 @@ export const createRequest = async (trx, clock, userId, form) => {
       409,
       'request_limit',
       `You have reached the limit of ${MAX_OPEN_REQUESTS} open requests; close one first`,
+      { limit: MAX_OPEN_REQUESTS },
     );
   }
   const { id } = await trx

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import MyOfficePane from '../agent/screens/MyOfficePane';
 import { PaneTabs } from '../components';
 import { useFreshUser } from '../hooks/useFreshUser';
+import MyRequestsPane from './requests/MyRequestsPane';
 
 const AgentsScreen = () => {
   const { t } = useTranslation();
@@ -14,12 +16,12 @@ const AgentsScreen = () => {
     {
       value: 'requests',
       label: t('common.panes.requests'),
-      content: null,
+      content: <MyRequestsPane />,
     },
     user?.role === 'agent' && {
       value: 'office',
       label: t('common.panes.office'),
-      content: null,
+      content: <MyOfficePane />,
     },
   ].filter(Boolean);
   return <PaneTabs title={t('common.tabs.Agents')} panes={panes} />;
