@@ -94,7 +94,7 @@ const backdropLayers = (colors, language) => {
     layer(
       'dongs',
       'line',
-      { 'line-color': colors.mapBorder, 'line-opacity': 0.4 },
+      { 'line-color': colors.mapBorder, 'line-opacity': 0.25 },
       { minzoom: 11 },
     ),
     layer('districts', 'line', {
@@ -111,7 +111,7 @@ const backdropLayers = (colors, language) => {
           colors.fieldEdge,
         ],
         'line-width': byZoom(9, 0.6, 15, 3.5),
-        'line-opacity': 0.5,
+        'line-opacity': 0.4,
       },
       { layout: { 'line-join': 'round', 'line-cap': 'round' } },
     ),
@@ -124,7 +124,7 @@ const backdropLayers = (colors, language) => {
         'circle-stroke-color': colors.muted,
         'circle-stroke-width': 1.2,
       },
-      { minzoom: 11.5 },
+      { minzoom: 11.4 },
     ),
     label(
       'dongNames',
@@ -139,9 +139,9 @@ const backdropLayers = (colors, language) => {
         'text-size': byZoom(12, 10, 15, 13),
         'text-anchor': 'top',
         'text-offset': [0, 0.6],
-        'text-padding': 6,
+        'text-padding': 10,
       },
-      { minzoom: 11.8 },
+      { minzoom: 11.4 },
     ),
     label(
       'districtNames',

@@ -39,6 +39,7 @@ const entriesOf = row => {
     pct,
     id: row.id,
     backed,
+    complexId: row.complexId,
     complexName: row.complexName,
     updatedAt: row.updatedAt,
     type: row.type,

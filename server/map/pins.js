@@ -13,13 +13,14 @@ import {
 } from './grid.js';
 import { byRank } from './quadtree.js';
 
-const SQUARE_POINTS = 60;
+const SQUARE_POINTS = 50;
 const PIN_WIDTH_POINTS = 76;
-const PIN_HEIGHT_POINTS = 52;
+const PIN_HEIGHT_POINTS = 46;
 const MAX_SQUARES_ACROSS = 32;
-// Under a filter, entries are counted one by one. Stopping here in each square
-// keeps a view of the whole country as quick as one of a district.
-const MAX_FILTERED_COUNT = 100;
+// Under a filter, entries are counted one by one. After this many, each square
+// counts only a few and says that it has more, so a wide view stays quick.
+const ENTRIES_READ_IN_FULL = 3000;
+const ENOUGH_IN_A_SQUARE = 10;
 
 const newGroup = () => ({
   west: WORLD_SIZE,
@@ -45,6 +46,7 @@ const absorb = (group, part) => {
 
 const groupBySquare = (root, { box, filter, side }) => {
   const groups = new Map();
+  let read = 0;
   const groupAt = (x, y) => {
     const column = Math.floor(x / side) - Math.floor(box.west / side);
     const row = Math.floor(y / side) - Math.floor(box.south / side);
@@ -71,7 +73,11 @@ const groupBySquare = (root, { box, filter, side }) => {
         }
         return;
       }
-    } else if (outranked && group.count >= MAX_FILTERED_COUNT) {
+    } else if (
+      outranked &&
+      read > ENTRIES_READ_IN_FULL &&
+      group.count >= ENOUGH_IN_A_SQUARE
+    ) {
       extend(group, node.west, node.south, node.east, node.north);
       group.more = true;
       return;
@@ -82,6 +88,7 @@ const groupBySquare = (root, { box, filter, side }) => {
       }
       return;
     }
+    read += node.count;
     for (const entry of node.entries) {
       if (holds(box, entry) && filter.passes(entry)) {
         const { x, y } = entry;
@@ -128,6 +135,7 @@ const presentPin = ({ best, count, more, west, south, east, north }) => {
     backed: best.backed,
     count,
     more,
+    complexId: cluster ? null : best.complexId,
     complexName: cluster ? null : best.complexName,
     bbox: cluster
       ? [toLng(west), toLat(south), toLng(east), toLat(north)]

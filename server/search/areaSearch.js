@@ -3,7 +3,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { placeSearch } from '../textIndex/placeSearch.js';
 
-const RANK = { province: 3, district: 2, dong: 1 };
+const SAME_STATION_DEGREES = 0.01;
+const RANK = { province: 4, district: 3, station: 2, dong: 1 };
 
 const widen = (box, [west, south, east, north] = box) => [
   Math.min(box[0], west),
@@ -51,13 +52,45 @@ const readRegions = async db => {
     }));
 };
 
+// The backdrop has a point for each line that stops at a station.
+const readStations = async db => {
+  const rows = await db
+    .selectFrom('backdropFeatures')
+    .innerJoin('loads', 'loads.id', 'loadId')
+    .select('json')
+    .where('state', '=', 'published')
+    .where('layer', '=', 'stations')
+    .execute();
+  const stations = [];
+  for (const { properties, geometry } of rows.map(row =>
+    JSON.parse(row.json),
+  )) {
+    const [lng, lat] = geometry.coordinates.flat();
+    const name = properties.name?.replace(/역?(\(.*\))?$/, '역$1');
+    const isSame = other =>
+      other.name === name &&
+      Math.hypot(other.bbox[0] - lng, other.bbox[1] - lat) <
+        SAME_STATION_DEGREES;
+    if (name && !stations.some(isSame)) {
+      stations.push({
+        id: stations.length + 1,
+        kind: 'station',
+        name,
+        fullName: '',
+        bbox: [lng, lat, lng, lat],
+      });
+    }
+  }
+  return stations;
+};
+
 export const areaSearch = app => {
   let areas = new Map();
   const search = placeSearch(
     app,
-    ['complexes', 'regions'],
+    ['complexes', 'regions', 'backdrop'],
     async function* (db) {
-      const found = await readRegions(db);
+      const found = [...(await readRegions(db)), ...(await readStations(db))];
       areas = new Map(found.map(area => [area.id, area]));
       yield found.map(area => ({
         id: area.id,

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../constants/theme';
 import { useFormat } from '../hooks';
+import { askingText, floorText } from '../screens/listing/listingText';
+import VerdictTag from '../screens/listing/VerdictTag';
 import { AppText, Card, Icon, Row, Tag, Touchable } from '.';
 
 const Tile = ({ listing, rank }) => {
@@ -51,6 +53,27 @@ const Tile = ({ listing, rank }) => {
   );
 };
 
+const Tags = ({ listing }) => {
+  const { t } = useTranslation();
+  const { checkPrice, estimate, status, tenantInPlace, type } = listing;
+  const plain = [
+    type !== 'apartment' && t(`common.propertyType.${type}`),
+    status !== 'active' && t(`map.row.status.${status}`),
+    tenantInPlace && t('map.row.tenant'),
+  ].filter(Boolean);
+  return (
+    Boolean(checkPrice || estimate || plain.length) && (
+      <Row gap="xs" wrap>
+        {checkPrice && <Tag tone="caution" title={t('map.row.checkPrice')} />}
+        <VerdictTag estimate={estimate} />
+        {plain.map(title => (
+          <Tag key={title} title={title} />
+        ))}
+      </Row>
+    )
+  );
+};
+
 // Any listing, in any list. `children` stand under it, on the same card. With
 // `rank` set to "today", the tile measures against today's price.
 const ListingRow = ({ listing, rank, onPress, children }) => {
@@ -58,22 +81,8 @@ const ListingRow = ({ listing, rank, onPress, children }) => {
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const { floor, status, priceKrw } = listing;
 
-  const facts = [
-    t(`common.propertyType.${listing.type}`),
-    format.area(listing.areaM2),
-    floor < 0
-      ? t('map.row.basement', { floor: -floor })
-      : t('map.row.floor', { floor }),
-  ].join(' · ');
-  const price =
-    listing.dealType === 'monthly'
-      ? t('map.row.monthlyPrice', {
-          deposit: format.won(listing.depositKrw),
-          rent: format.won(priceKrw),
-        })
-      : format.won(priceKrw);
+  const facts = `${format.area(listing.areaM2)} · ${floorText(t, listing.floor)}`;
   const open = () =>
     navigation.navigate('ListingDetail', { listingId: listing.id });
 
@@ -85,47 +94,43 @@ const ListingRow = ({ listing, rank, onPress, children }) => {
         onPress={onPress ?? open}
         style={styles.row}
       >
-        <Tile listing={listing} rank={rank} />
-        <View style={styles.words}>
-          <Row gap="xs" spread>
-            <AppText variant="cardTitle" numberOfLines={1} style={styles.name}>
-              {listing.complexName}
-            </AppText>
-            <AppText variant="small" color="muted">
-              {listing.regionName?.split(' ').pop()}
-            </AppText>
-          </Row>
-          <AppText variant="small" color="soft">
-            {facts}
-          </AppText>
-          <Row wrap style={styles.prices}>
-            <AppText variant="price" color="link">
-              {price}
-            </AppText>
-            {Boolean(listing.averageKrw) && (
-              <AppText variant="small" color="muted">
-                {rank === 'today' && listing.estimate
-                  ? t('map.row.today', {
-                      price: format.won(listing.estimate.priceKrw),
-                    })
-                  : t('map.row.average', {
-                      price: format.won(listing.averageKrw),
-                    })}
+        <Row gap="md">
+          <Tile listing={listing} rank={rank} />
+          <View style={styles.words}>
+            <Row gap="xs" spread>
+              <AppText
+                variant="cardTitle"
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {listing.complexName}
               </AppText>
-            )}
-          </Row>
-          <Row gap="xs" wrap>
-            {listing.checkPrice && (
-              <Tag tone="caution" title={t('map.row.checkPrice')} />
-            )}
-            {status !== 'active' && (
-              <Tag title={t(`map.row.status.${status}`)} />
-            )}
-            {Boolean(listing.tenantInPlace) && (
-              <Tag title={t('map.row.tenant')} />
-            )}
-          </Row>
-        </View>
+              <AppText variant="small" color="muted">
+                {listing.regionName?.split(' ').pop()}
+              </AppText>
+            </Row>
+            <AppText variant="small" color="soft">
+              {facts}
+            </AppText>
+            <Row wrap style={styles.prices}>
+              <AppText variant="price" color="link">
+                {askingText(t, format, listing)}
+              </AppText>
+              {Boolean(listing.averageKrw) && (
+                <AppText variant="small" color="muted">
+                  {rank === 'today' && listing.estimate
+                    ? t('map.row.today', {
+                        price: format.won(listing.estimate.priceKrw),
+                      })
+                    : t('map.row.average', {
+                        price: format.won(listing.averageKrw),
+                      })}
+                </AppText>
+              )}
+            </Row>
+          </View>
+        </Row>
+        <Tags listing={listing} />
       </Touchable>
       {children}
     </Card>
@@ -134,7 +139,7 @@ const ListingRow = ({ listing, rank, onPress, children }) => {
 
 const useStyles = themedStyles(colors => ({
   card: { padding: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { gap: space.sm },
   tile: {
     width: 72,
     minHeight: 72,

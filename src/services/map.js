@@ -4,20 +4,20 @@ import { queryClient } from './queryCache';
 
 const NEAREST_COUNT = 3;
 
-// A `search` is { bbox, width, ...filters }.
-export const fetchBargains = (
-  { bbox, width, ...filters },
-  { cursor, signal },
-) =>
+// A `search` is the map's { view, filters }.
+export const fetchBargains = ({ view, filters }, { cursor, signal }) =>
   api.get('/map/listings', {
-    params: { ...filters, bbox: bbox.join(), cursor },
+    params: { ...filters, bbox: view.bbox.join(), cursor },
     signal,
   });
 
-export const fetchPins = ({ bbox, ...rest }, { signal }) =>
-  api.get('/map/pins', { params: { ...rest, bbox: bbox.join() }, signal });
+export const fetchPins = ({ view: { bbox, width }, filters }, { signal }) =>
+  api.get('/map/pins', {
+    params: { ...filters, bbox: bbox.join(), width },
+    signal,
+  });
 
-export const fetchNearest = ({ lat, lng }, filters, { signal }) =>
+export const fetchNearest = ({ view: { lat, lng }, filters }, { signal }) =>
   api.get('/map/nearest', {
     params: { ...filters, lat, lng, limit: NEAREST_COUNT },
     signal,
@@ -31,10 +31,13 @@ export const fetchBackdrop = ({ signal }) =>
 
 export const bargainsKey = search => ['bargains', search];
 
+export const lastViewedSearch = () =>
+  newestFirst(
+    queryClient.getQueryCache().findAll({ queryKey: ['bargains'] }),
+  ).find(query => query.state.data)?.queryKey[1];
+
 // `search` if the device has its list, else the last search that it has.
 export const cachedSearch = search =>
   queryClient.getQueryData(bargainsKey(search))
     ? search
-    : (newestFirst(
-        queryClient.getQueryCache().findAll({ queryKey: ['bargains'] }),
-      ).find(query => query.state.data)?.queryKey[1] ?? search);
+    : (lastViewedSearch() ?? search);

@@ -66,6 +66,7 @@ const MapCanvas = ({
   onPress,
 }) => {
   const { t } = useTranslation();
+  const colors = useColors();
   const { style, credits } = useMapStyle();
   const holder = useRef(null);
   const [firstTarget] = useState(target);
@@ -142,7 +143,10 @@ const MapCanvas = ({
         <AppText
           variant="small"
           color="soft"
-          style={[styles.credits, { bottom: frame.bottom }]}
+          style={[
+            styles.credits,
+            { bottom: frame.bottom, backgroundColor: colors.mapLand },
+          ]}
         >
           {credits}
         </AppText>
@@ -155,9 +159,10 @@ const styles = StyleSheet.create({
   map: { flex: 1 },
   credits: {
     position: 'absolute',
-    left: space.md,
-    right: 64,
-    fontSize: 10,
+    left: 0,
+    paddingHorizontal: space.md,
+    opacity: 0.9,
+    fontSize: 9,
     lineHeight: 14,
     pointerEvents: 'none',
   },

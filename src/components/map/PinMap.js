@@ -3,13 +3,23 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
-import { boxAround, cameraToFit, CENTRAL_SEOUL, visibleBox } from './camera';
+import { boxAround, cameraToFit, CENTRAL_SEOUL, viewOf } from './camera';
 import MapCanvas from './MapCanvas';
 import MapUnavailable from './MapUnavailable';
 import Pin from './Pin';
 
 // Each pin is a view, and Mapbox advises no more than this many.
 const MAX_PINS = 100;
+
+const useOnNewValue = (value, handle) => {
+  const text = value && JSON.stringify(value);
+  const onNewValue = useEffectEvent(handle);
+  useEffect(() => {
+    if (text) {
+      onNewValue();
+    }
+  }, [text]);
+};
 
 // The map moves whenever the value of `camera` changes: to { lat, lng, zoom },
 // to { bbox, maxZoom }, or around the pins if there is none. `onViewChange` gets
@@ -32,28 +42,13 @@ const PinMap = ({
   const [current, setCurrent] = useState(null);
   const frame = size && { ...size, top, bottom };
 
-  const aim = useEffectEvent(() => {
+  useOnNewValue(frame && camera, () => {
     const next = camera.bbox ? cameraToFit(camera, frame) : { ...camera };
     setTarget(next);
     setCurrent(next);
   });
-  const cameraValue = frame && JSON.stringify(camera);
-  useEffect(() => {
-    if (cameraValue) {
-      aim();
-    }
-  }, [cameraValue]);
-
-  const bbox = current && visibleBox(current, frame);
-  const report = useEffectEvent(() =>
-    onViewChange?.({ ...current, bbox, width: Math.round(size.width) }),
-  );
-  const bboxValue = bbox?.join();
-  useEffect(() => {
-    if (bboxValue) {
-      report();
-    }
-  }, [bboxValue]);
+  const view = current && viewOf(current, frame);
+  useOnNewValue(view, () => onViewChange?.(view));
 
   // In a browser, a covered screen measures 0 by 0.
   const measure = ({ nativeEvent: { layout } }) =>

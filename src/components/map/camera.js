@@ -34,17 +34,23 @@ export const boxAround = places => {
   ];
 };
 
-export const visibleBox = (
-  { lat, lng, zoom },
-  { width, height, top, bottom },
-) => {
+// To about a metre, so that the same view always has the same value.
+const rounded = value => Number(value.toFixed(5));
+
+export const viewOf = ({ lat, lng, zoom }, { width, height, top, bottom }) => {
   const scale = degreesPerPoint(zoom);
-  return [
-    lng - (width / 2) * scale,
-    unstretch(stretch(lat) - Math.max(height / 2 - bottom, 1) * scale),
-    lng + (width / 2) * scale,
-    unstretch(stretch(lat) + Math.max(height / 2 - top, 1) * scale),
-  ].map(edge => Number(edge.toFixed(5)));
+  return {
+    lat: rounded(lat),
+    lng: rounded(lng),
+    zoom: rounded(zoom),
+    width: Math.round(width),
+    bbox: [
+      lng - (width / 2) * scale,
+      unstretch(stretch(lat) - Math.max(height / 2 - bottom, 1) * scale),
+      lng + (width / 2) * scale,
+      unstretch(stretch(lat) + Math.max(height / 2 - top, 1) * scale),
+    ].map(rounded),
+  };
 };
 
 export const cameraToFit = ({ bbox, maxZoom = SINGLE_SPOT_ZOOM }, frame) => {

@@ -1,1 +1,3 @@
-export default [];
+import MapScreen from '../../screens/map/MapScreen';
+
+export default [{ name: 'Map', component: MapScreen, path: '' }];

@@ -1,0 +1,107 @@
+import Geolocation from '@react-native-community/geolocation';
+import { Camera, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import ListingRow from '../../components/ListingRow';
+import { renderScreen } from '../../testing/renderScreen';
+import MapScreen from './MapScreen';
+
+const spot = {
+  id: 7,
+  complexId: 3,
+  complexName: '한빛마을',
+  lat: 37.5665,
+  lng: 126.978,
+};
+const listing = {
+  ...spot,
+  type: 'apartment',
+  regionName: '서울특별시 종로구 청운동',
+  areaM2: 84,
+  floor: 10,
+  dealType: 'sale',
+  status: 'active',
+  priceKrw: 450_000_000,
+  averageKrw: 500_000_000,
+  discountPct: 10,
+  bargain: true,
+};
+
+const openMap = async mapboxToken => {
+  const rendered = await renderScreen(MapScreen, {
+    routes: {
+      'GET /status': { mapboxToken, data: {} },
+      'GET /map/listings': { items: [listing], next: null },
+      'GET /map/pins': { items: [{ ...spot, pct: 10, count: 1 }], total: 1 },
+    },
+  });
+  await act(async () =>
+    fireEvent(screen.getByTestId('map'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 500 } },
+    }),
+  );
+  const listShows = ({ lat, lng }) => {
+    const { params } = rendered.calls.findLast(
+      call => call.route === 'GET /map/listings',
+    );
+    const [west, south, east, north] = params.bbox.split(',').map(Number);
+    return lng > west && lng < east && lat > south && lat < north;
+  };
+  return { ...rendered, listShows };
+};
+
+test('without a token the list works alone, in central Seoul', async () => {
+  const { navigations, listShows } = await openMap(null);
+  expect(screen.getByText('The map cannot be shown here.')).toBeTruthy();
+  expect(screen.UNSAFE_queryByType('MapView')).toBeNull();
+  expect(listShows(spot)).toBe(true);
+  fireEvent.press(await screen.findByText('한빛마을'));
+  expect(navigations).toEqual([
+    { name: 'ListingDetail', params: { listingId: 7 } },
+  ]);
+});
+
+test('with a token Mapbox shows the pins, and the list follows its camera', async () => {
+  const { listShows } = await openMap('pk.test');
+  expect(setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+  await screen.findByLabelText('한빛마을: 1 bargain, up to 10% off');
+  fireEvent(screen.UNSAFE_getByType('MapView'), 'cameraChanged', {
+    properties: { center: [129, 35], zoom: 12 },
+  });
+  await waitFor(() => expect(listShows({ lat: 35, lng: 129 })).toBe(true));
+});
+
+test('the locate button moves the camera, or says why it cannot', async () => {
+  await openMap('pk.test');
+  const setCamera = jest.spyOn(Camera.prototype, 'setCamera');
+  const locate = () =>
+    act(async () =>
+      fireEvent.press(screen.getByLabelText('Go to my location')),
+    );
+  await locate();
+  expect(screen.getByText('Your location is off or not allowed.')).toBeTruthy();
+
+  Geolocation.getCurrentPosition.mockImplementationOnce(found =>
+    found({ coords: { latitude: 35, longitude: 129 } }),
+  );
+  await locate();
+  expect(setCamera.mock.lastCall[0].centerCoordinate).toEqual([
+    129,
+    expect.closeTo(35, 1),
+  ]);
+});
+
+test.each([
+  [{ discountPct: 4.96, bargain: false }, '4.9%'],
+  [{ discountPct: -12, bargain: false }, 'over avg.'],
+  [{ discountPct: null, dealType: 'jeonse' }, 'Jeonse'],
+  [
+    { discountPct: null, dealType: 'monthly', priceKrw: 1e6, depositKrw: 5e7 },
+    '₩50M + ₩1M a month',
+  ],
+  [{ checkPrice: true }, 'Check this price'],
+  [{ status: 'reserved' }, 'Reserved'],
+])('a row with %j shows "%s"', async (fields, words) => {
+  await renderScreen(() => <ListingRow listing={{ ...listing, ...fields }} />);
+  expect(screen.getByText(words)).toBeTruthy();
+});
