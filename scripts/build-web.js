@@ -14,6 +14,11 @@ const SITES = [
     configFile: 'web/vite.config.js',
     sources: ['index.js', 'App.js', 'app.json', 'src', 'web'],
   },
+  {
+    name: 'console',
+    configFile: 'console/vite.config.js',
+    sources: ['console', 'src/constants/colors.js', 'web/vite.config.js'],
+  },
 ];
 const COMPRESSIBLE = /\.(m?js|css|html|svg|ttf)$/;
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { operatorSignInForm } from '../../domain/account';
+import Field from '../components/Field';
+import Form from '../components/Form';
+import LanguageSwitch from '../components/LanguageSwitch';
+import Page from '../components/Page';
+import { signIn } from '../services/accounts';
+
+const SignInPage = () => {
+  const { t } = useTranslation();
+  return (
+    <main className="gate">
+      <div className="panel stack">
+        <Page title={t('console')} lead={t('signIn.lead')}>
+          <Form
+            schema={operatorSignInForm}
+            initial={{ password: '' }}
+            send={signIn}
+            submitLabel={t('signIn.submit')}
+          >
+            <Field
+              name="password"
+              type="password"
+              autoComplete="current-password"
+              label={t('signIn.password')}
+              hint={t('signIn.hint')}
+            />
+          </Form>
+        </Page>
+      </div>
+      <LanguageSwitch />
+    </main>
+  );
+};
+
+export default SignInPage;

@@ -1,0 +1,122 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import Loaded from '../../components/Loaded';
+import Notice, { Tag } from '../../components/Notice';
+import Page from '../../components/Page';
+import Panel from '../../components/Panel';
+import Table from '../../components/Table';
+import { twoLines } from '../../components/twoLines';
+import { countText, NONE, timeText } from '../../hooks/useWording';
+import { dataSetsQuery } from '../../services/data';
+import LoadHistory from './LoadHistory';
+import { LoadState } from './loadParts';
+
+const setColumns = t => ({
+  dataSet: ({ kind }) =>
+    twoLines(
+      <strong>{t(`data.kinds.${kind}`)}</strong>,
+      t(`data.sources.${kind}`),
+    ),
+  fileCount: ({ fileCount }) => countText(fileCount),
+  lastUpdatedAt: ({ lastUpdatedAt }) =>
+    lastUpdatedAt ? (
+      timeText(lastUpdatedAt)
+    ) : (
+      <span className="soft">{t('data.notLoaded')}</span>
+    ),
+  lastFailure: ({ lastFailure: load }) =>
+    load
+      ? twoLines(<LoadState {...load} />, timeText(load.finishedAt), load.file)
+      : NONE,
+});
+
+const coverageColumns = t => ({
+  province: ({ province }) => province,
+  dataSet: ({ kind, type }) =>
+    `${t(`types.${type}`)} · ${t(`data.kinds.${kind}`)}`,
+  firstDate: ({ firstDate }) => firstDate,
+  latestDealDate: ({ lastDate }) => lastDate,
+  missingMonths: ({ missingMonths }) =>
+    missingMonths.length === 0 ? (
+      NONE
+    ) : (
+      <div className="row">
+        {missingMonths.map(month => (
+          <Tag key={month} tone="caution">
+            {month}
+          </Tag>
+        ))}
+      </div>
+    ),
+});
+
+const Overview = ({ data }) => {
+  const { t } = useTranslation();
+  const figures = {
+    latestDealDate: data.latestDealDate ?? NONE,
+    lastUpdatedAt: timeText(data.lastUpdatedAt),
+    complexes: countText(data.complexes),
+    unplacedComplexes: (
+      <Link to="/positions">{countText(data.unplacedComplexes)}</Link>
+    ),
+  };
+  return (
+    <>
+      {data.refreshFailed && (
+        <Notice tone="caution">{t('data.refreshFailed')}</Notice>
+      )}
+      {data.uncodedComplexes > 0 && (
+        <Notice tone="caution">
+          {t('data.uncoded', { number: countText(data.uncodedComplexes) })}
+        </Notice>
+      )}
+      <div className="tiles">
+        {Object.entries(figures).map(([name, figure]) => (
+          <div key={name} className="panel">
+            <small>{t(`columns.${name}`)}</small>
+            <div className="figure">{figure}</div>
+          </div>
+        ))}
+      </div>
+      <Panel>
+        <Table
+          label={t('data.title')}
+          columns={setColumns(t)}
+          numbers={['fileCount']}
+          rows={data.sets.toReversed()}
+        />
+      </Panel>
+      <Panel title={t('data.coverage')}>
+        <Table
+          label={t('data.coverage')}
+          columns={coverageColumns(t)}
+          rows={data.coverage}
+          empty={t('data.noDeals')}
+        />
+      </Panel>
+    </>
+  );
+};
+
+const DataSetsPage = () => {
+  const { t } = useTranslation();
+  return (
+    <Page
+      title={t('data.title')}
+      lead={t('data.lead')}
+      action={
+        <Link to="/upload" className="button main">
+          {t('data.add')}
+        </Link>
+      }
+    >
+      <Loaded query={useQuery(dataSetsQuery)}>
+        {data => <Overview data={data} />}
+      </Loaded>
+      <LoadHistory />
+    </Page>
+  );
+};
+
+export default DataSetsPage;

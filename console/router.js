@@ -1,0 +1,36 @@
+import { createBrowserRouter, Navigate } from 'react-router';
+import Frame from './components/Frame';
+import ActionLogPage from './pages/ActionLogPage';
+import DataSetsPage from './pages/data/DataSetsPage';
+import PositionsPage from './pages/data/PositionsPage';
+import UploadPage from './pages/data/UploadPage';
+import ListingsPage from './pages/ListingsPage';
+import OfficesPage from './pages/offices/OfficesPage';
+import PasswordResetPage from './pages/PasswordResetPage';
+import RateTablePage from './pages/rates/RateTablePage';
+import RateTablesPage from './pages/rates/RateTablesPage';
+
+const PAGES = [
+  { path: 'data', icon: 'server-outline', Component: DataSetsPage },
+  { path: 'upload', icon: 'cloud-upload-outline', Component: UploadPage },
+  { path: 'positions', icon: 'location-outline', Component: PositionsPage },
+  { path: 'rates', icon: 'calculator-outline', Component: RateTablesPage },
+  { path: 'offices', icon: 'business-outline', Component: OfficesPage },
+  { path: 'listings', icon: 'home-outline', Component: ListingsPage },
+  { path: 'resets', icon: 'key-outline', Component: PasswordResetPage },
+  { path: 'log', icon: 'time-outline', Component: ActionLogPage },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      element: <Frame pages={PAGES} />,
+      children: [
+        ...PAGES,
+        { path: 'rates/:name', Component: RateTablePage },
+        { path: '*', element: <Navigate to="/data" replace /> },
+      ],
+    },
+  ],
+  { basename: '/console' },
+);
