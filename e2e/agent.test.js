@@ -1,17 +1,32 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { APPLICATION, MILLION, done, outcome, seedMarket } from '../server/testing/seedMarket.js';
+import {
+  APPLICATION,
+  MILLION,
+  done,
+  outcome,
+  seedMarket,
+} from '../server/testing/seedMarket.js';
 import { CHEONGUN } from '../server/testing/seedPlaces.js';
 import { startTestServer } from '../server/testing/testServer.js';
 import { checkAccessibility } from './support/accessibility.js';
-import { SMALL_PHONE, button, field, openApp, tab, text } from './support/app.js';
+import {
+  SMALL_PHONE,
+  button,
+  field,
+  openApp,
+  tab,
+  text,
+} from './support/app.js';
 import { confirm, menuRow } from './support/market.js';
-import { pickDong } from './support/regions.js';
+import { pickDong, regionButton } from './support/regions.js';
 
 const start = async t => {
   const market = await seedMarket(await startTestServer(t));
-  const open = (path, user = market.agent) => openApp(t, market, { path, user, viewport: SMALL_PHONE });
-  const listings = async () => (await done(market.as(market.agent, 'GET /listings'))).items;
+  const open = (path, user = market.agent) =>
+    openApp(t, market, { path, user, viewport: SMALL_PHONE });
+  const listings = async () =>
+    (await done(market.as(market.agent, 'GET /listings'))).items;
   return { ...market, open, listings };
 };
 
@@ -31,7 +46,7 @@ test('acceptance 10: an unverified office cannot create a listing', async t => {
   await field(page, 'Office name').fill(APPLICATION.name);
   await field(page, 'Registration number').fill(APPLICATION.registrationNo);
   await field(page, 'Phone').fill('021234567');
-  await menuRow(page, 'Dongs you serve').click();
+  await regionButton(page, 'Dongs you serve').click();
   await pickDong(page, CHEONGUN);
   await button(page, 'Done (1/10)').click();
   await checkAccessibility(page);
@@ -60,7 +75,11 @@ test('an office revoked while its agent types is refused, and the form stays', a
   await text(page, '₩500M').first().waitFor();
   await done(decide(office.id, 'revoke'));
   await button(page, 'Post').click();
-  await page.getByRole('alert').getByText('Office not verified').first().waitFor();
+  await page
+    .getByRole('alert')
+    .getByText('Office not verified')
+    .first()
+    .waitFor();
   assert.equal(await field(page, 'Floor').inputValue(), '10');
   assert.deepEqual(await listings(), []);
 });
@@ -76,7 +95,10 @@ test('a rejected applicant reads why, applies again, and can withdraw', async t 
   await menuRow(page, 'Office details').click();
   await button(page, 'Withdraw application').click();
   await confirm(page, 'Withdraw application');
-  assert.equal(await field(page, 'Registration number').inputValue(), '92200000-0890');
+  assert.equal(
+    await field(page, 'Registration number').inputValue(),
+    '92200000-0890',
+  );
   assert.equal((await done(as(seeker, 'GET /account'))).role, 'seeker');
 });
 

@@ -4,9 +4,16 @@ import { MILLION, done, seedMarket } from '../server/testing/seedMarket.js';
 import { CHEONGUN } from '../server/testing/seedPlaces.js';
 import { startTestServer } from '../server/testing/testServer.js';
 import { checkAccessibility } from './support/accessibility.js';
-import { SMALL_PHONE, button, field, openApp, tab, text } from './support/app.js';
+import {
+  SMALL_PHONE,
+  button,
+  field,
+  openApp,
+  tab,
+  text,
+} from './support/app.js';
 import { confirm, menuRow } from './support/market.js';
-import { pickDong } from './support/regions.js';
+import { pickDong, regionButton } from './support/regions.js';
 
 const start = async t => seedMarket(await startTestServer(t));
 
@@ -15,12 +22,15 @@ test('acceptance 9: a request gets a proposal, and accepting it makes the reques
   await done(market.post());
   await done(market.post({ priceKrw: 560 * MILLION, floor: 12 }));
 
-  const seeker = await openApp(t, market, { path: 'agents/requests', user: market.seeker });
+  const seeker = await openApp(t, market, {
+    path: 'agents/requests',
+    user: market.seeker,
+  });
   await button(seeker, 'New request').click();
   await button(seeker, 'Send request').click();
   await text(seeker, 'Choose 1 to 10 dongs').waitFor();
   await checkAccessibility(seeker);
-  await menuRow(seeker, 'Region').click();
+  await regionButton(seeker, 'Region').click();
   await pickDong(seeker, CHEONGUN);
   await button(seeker, 'Done (1/10)').click();
   await field(seeker, 'Highest budget').fill('5억');
@@ -30,7 +40,11 @@ test('acceptance 9: a request gets a proposal, and accepting it makes the reques
   await button(seeker, 'Send request').click();
   await text(seeker, 'No proposals').waitFor();
 
-  const agent = await openApp(t, market, { path: 'agents/office', user: market.agent, viewport: SMALL_PHONE });
+  const agent = await openApp(t, market, {
+    path: 'agents/office',
+    user: market.agent,
+    viewport: SMALL_PHONE,
+  });
   await menuRow(agent, 'Open requests').click();
   await text(agent, '<b>Near a school</b>').waitFor();
   await checkAccessibility(agent);
@@ -53,15 +67,27 @@ test('acceptance 9: a request gets a proposal, and accepting it makes the reques
   await text(seeker, 'Matched').waitFor();
   await button(seeker, 'Contact office').waitFor();
   const { items } = await done(market.as(market.seeker, 'GET /requests'));
-  assert.deepEqual(items.map(({ status }) => status), ['matched']);
+  assert.deepEqual(
+    items.map(({ status }) => status),
+    ['matched'],
+  );
 });
 
 test('a seeker at the limit declines a proposal, then closes and deletes a request', async t => {
   const market = await start(t);
   const { ask, ids, rivalProposal, seeker } = market;
-  const [first, second, third] = [await done(ask()), await done(ask()), await done(ask())];
+  const [first, second, third] = [
+    await done(ask()),
+    await done(ask()),
+    await done(ask()),
+  ];
   await rivalProposal(third);
-  const page = await openApp(t, market, { path: 'agents/requests', user: seeker, language: 'ko', colorScheme: 'dark' });
+  const page = await openApp(t, market, {
+    path: 'agents/requests',
+    user: seeker,
+    language: 'ko',
+    colorScheme: 'dark',
+  });
   await page.getByText('동시에 3건까지').waitFor();
   await button(page, '거절').click();
   await confirm(page, '거절');
@@ -82,7 +108,10 @@ test('a seeker at the limit declines a proposal, then closes and deletes a reque
 test('an agent withdraws a proposal, and is offered no second one', async t => {
   const market = await start(t);
   const { agent } = await market.rivalProposal(await done(market.ask()));
-  const page = await openApp(t, market, { path: 'my-office/proposals', user: agent });
+  const page = await openApp(t, market, {
+    path: 'my-office/proposals',
+    user: agent,
+  });
   await text(page, 'Awaiting answer').waitFor();
   await checkAccessibility(page);
   await button(page, 'Withdraw').click();

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Body, ChoiceField, Form, QueryState, SubmitButton } from '../../components';
+import {
+  Body,
+  ChoiceField,
+  Form,
+  QueryState,
+  SubmitButton,
+} from '../../components';
 import { useApiQuery } from '../../hooks';
-import { fetchListing } from '../../services/listings';
+import { fetchListing } from '../services/listings';
 import AdItemFields from '../components/AdItemFields';
 import AgentScreen from '../components/AgentScreen';
 import HomeFields from '../components/HomeFields';
@@ -13,7 +19,13 @@ const ListingFields = ({ listing }) => {
   const form = useListingForm(listing);
   return (
     <Form form={form}>
-      <Body footer={<SubmitButton title={listing ? t('common.save') : t('agent.form.post')} />}>
+      <Body
+        footer={
+          <SubmitButton
+            title={listing ? t('common.save') : t('agent.form.post')}
+          />
+        }
+      >
         <HomeFields listing={listing} />
         <PriceFields />
         <ChoiceField
@@ -33,12 +45,20 @@ const ListingFields = ({ listing }) => {
 
 // Never from a cache: saving would write old values back.
 const ExistingListing = ({ id }) => {
-  const query = useApiQuery(['listingToEdit', id], call => fetchListing(id, call), {
-    gcTime: 0,
-    subscribed: true,
-    meta: { persist: false },
-  });
-  return <QueryState query={query}>{listing => <ListingFields listing={listing} />}</QueryState>;
+  const query = useApiQuery(
+    ['listingToEdit', id],
+    call => fetchListing(id, call),
+    {
+      gcTime: 0,
+      subscribed: true,
+      meta: { persist: false },
+    },
+  );
+  return (
+    <QueryState query={query}>
+      {listing => <ListingFields listing={listing} />}
+    </QueryState>
+  );
 };
 
 const ListingFormScreen = ({ route }) => {

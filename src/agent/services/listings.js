@@ -3,13 +3,17 @@ import { api } from '../../services/api';
 export const fetchOwnListings = (status, { cursor, signal }) =>
   api.get('/listings', { params: { status, cursor }, signal });
 
+export const fetchListing = (id, { signal }) =>
+  api.get(`/listings/${id}`, { signal });
+
 export const fetchListingCheck = ({ cursor, signal }) =>
   api.get('/listings/check', { params: { cursor }, signal });
 
 export const fetchKnownAreas = (complexId, { signal }) =>
   api.get(`/complexes/${complexId}/areas`, { signal });
 
-export const fetchReference = (params, { signal }) => api.get('/listings/reference', { params, signal });
+export const fetchReference = (params, { signal }) =>
+  api.get('/listings/reference', { params, signal });
 
 export const createListing = form => api.post('/listings', form);
 
