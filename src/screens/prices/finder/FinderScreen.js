@@ -1,0 +1,183 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { savedFilterForm } from '../../../../domain/finder';
+import {
+  Body,
+  Button,
+  Chip,
+  ChipRow,
+  Form,
+  IconButton,
+  QueryState,
+  Screen,
+  Segments,
+} from '../../../components';
+import { space } from '../../../constants/theme';
+import {
+  useDebounced,
+  useForm,
+  useFormat,
+  useOffline,
+  usePagedQuery,
+  useUser,
+} from '../../../hooks';
+import { createFilter } from '../../../services/filters';
+import { findComplexes } from '../../../services/prices';
+import { useLastRegion } from '../../../stores/lastRegion';
+import { notify } from '../../../stores/overlays';
+import ConditionFields from './ConditionFields';
+import { conditionsOf, sameConditions } from './conditions';
+import MatchList from './MatchList';
+import MatchMap from './MatchMap';
+import NameSheet from './NameSheet';
+import { useSavedFilters } from './useSavedFilters';
+
+const VIEWS = ['conditions', 'list', 'map'];
+
+const conditionsForm = savedFilterForm.omit(['name']);
+
+const Finder = ({ navigation, start, filters }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const offline = useOffline();
+  const { regionCode, type } = useLastRegion();
+  const [view, setView] = useState(start ? 'list' : 'conditions');
+  const [naming, setNaming] = useState(false);
+  const form = useForm({
+    schema: conditionsForm,
+    initialValues: conditionsOf(
+      start ?? { dongCode: regionCode, type, criteria: {} },
+    ),
+    onSubmit: () => setView('list'),
+  });
+
+  // Only typing and sliding wait to settle; a chip loads at once.
+  const editing = view === 'conditions';
+  const settled = useDebounced(form.values);
+  const conditions = conditionsOf(editing ? settled : form.values);
+  const matches = usePagedQuery(
+    ['finder', conditions],
+    call => findComplexes(conditions, call),
+    {
+      enabled: form.isValid,
+      placeholderData: editing ? keepPreviousData : undefined,
+    },
+  );
+  const count = form.isValid ? matches.data?.pages[0].count : undefined;
+
+  // Submitting wrong conditions shows what is wrong with them.
+  const ifValid = action => (form.isValid ? action() : form.submitForm());
+  const load = filter => form.resetForm({ values: conditionsOf(filter) });
+  const save = async name => {
+    await createFilter({ name, ...conditionsOf(form.values) });
+    notify(t('finder.saved'));
+  };
+
+  return (
+    <Screen
+      title={t('finder.title')}
+      action={
+        <IconButton
+          icon="refresh"
+          label={t('finder.reset')}
+          onPress={() => load({ ...form.values, criteria: {} })}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <Segments
+          label={t('finder.title')}
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`finder.views.${value}`),
+          }))}
+          value={view}
+          onChange={next =>
+            editing ? ifValid(() => setView(next)) : setView(next)
+          }
+        />
+        <ChipRow scroll>
+          <Button
+            compact
+            variant="text"
+            icon="bookmark-outline"
+            title={t('finder.save')}
+            disabled={offline}
+            onPress={() => ifValid(() => setNaming(true))}
+            style={styles.save}
+          />
+          {filters.map(filter => (
+            <Chip
+              key={filter.id}
+              title={filter.name}
+              selected={sameConditions(filter, form.values)}
+              onPress={() => load(filter)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {editing && (
+        <Form form={form}>
+          <Body
+            footer={
+              <Button
+                title={
+                  count === undefined
+                    ? t('finder.showResults')
+                    : t('finder.show', { count, shown: format.count(count) })
+                }
+                onPress={form.submitForm}
+              />
+            }
+          >
+            <ConditionFields />
+          </Body>
+        </Form>
+      )}
+      {view === 'list' && (
+        <MatchList
+          query={matches}
+          count={count}
+          onEdit={() => setView('conditions')}
+        />
+      )}
+      {view === 'map' && <MatchMap conditions={conditions} />}
+      {naming && (
+        <NameSheet
+          title={t('finder.save')}
+          onSave={save}
+          onMakeRoom={() => navigation.navigate('SavedFilters')}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const FinderScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const saved = useSavedFilters();
+  const filterId = route.params?.filterId;
+  return filterId && user && !saved.data ? (
+    <Screen title={t('finder.title')}>
+      <QueryState query={saved} />
+    </Screen>
+  ) : (
+    <Finder
+      key={filterId}
+      navigation={navigation}
+      filters={saved.items}
+      start={saved.items.find(filter => filter.id === filterId)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  save: { paddingHorizontal: space.xs },
+});
+
+export default FinderScreen;
