@@ -22,6 +22,7 @@ export const light = {
   safeWash: '#DCFCE7',
   caution: '#92400E',
   cautionWash: '#FEF3C7',
+  cautionFill: '#F59E0B',
   danger: '#991B1B',
   dangerWash: '#FEE2E2',
   call: '#188841',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PaneTabs } from '../../components';
 import CostPane from './cost/CostPane';
+import JeonsePane from './jeonse/JeonsePane';
 
 const CheckScreen = () => {
   const { t } = useTranslation();
@@ -8,7 +9,7 @@ const CheckScreen = () => {
     {
       value: 'jeonse',
       label: t('common.panes.jeonse'),
-      content: null,
+      content: <JeonsePane />,
     },
     {
       value: 'cost',

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips, useFormField } from '../../../../components';
+import { useApiQuery } from '../../../../hooks';
+import { fetchAssessedAreas } from '../../../../services/jeonseChecks';
+
+const MOST_THAT_WRAP = 9;
+
+// A shortcut only: while the areas are not here, one can still be typed.
+const AreaChips = ({ addressKey }) => {
+  const { t } = useTranslation();
+  const { value, setValue } = useFormField('areaM2');
+  const { data } = useApiQuery(
+    ['assessedAreas', addressKey],
+    call => fetchAssessedAreas(addressKey, call),
+    { meta: { persist: false } },
+  );
+  const areas = data?.items ?? [];
+  return (
+    areas.length > 0 && (
+      <ChoiceChips
+        label={t('jeonse.form.areasHere')}
+        scroll={areas.length > MOST_THAT_WRAP}
+        // Unrounded, since two areas can differ in the fourth decimal.
+        options={areas.map(area => ({ value: area, label: `${area} m²` }))}
+        value={value}
+        onChange={setValue}
+      />
+    )
+  );
+};
+
+export default AreaChips;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ratioText } from '../../../../../domain/jeonse';
+import { AppText, Card, Icon, Note, Row } from '../../../../components';
+import { radius, space, TONES, useColors } from '../../../../constants/theme';
+import { useCheckWords } from '../useCheckWords';
+import RatioGauge from './RatioGauge';
+
+const Headline = ({ tone, title, detail, children }) => {
+  const { ink, ground, icon } = TONES[tone];
+  return (
+    <View style={[styles.headline, { backgroundColor: useColors()[ground] }]}>
+      <Row>
+        <Icon name={icon} size={26} color={ink} />
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          color={ink}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {children}
+      </Row>
+      <AppText color={ink}>{detail}</AppText>
+    </View>
+  );
+};
+
+// A grave finding is set as large as the level, and next to it.
+const VerdictCard = ({ result }) => {
+  const { t } = useTranslation();
+  const { level, margin, findings } = useCheckWords(result);
+  const isGrave = finding => finding.tone === 'danger';
+  return (
+    <Card aria-live="polite" testID="jeonse-verdict">
+      <Headline tone={result.risk} title={level} detail={margin}>
+        <AppText variant="caption" color={result.risk}>
+          {t('jeonse.result.ratio')}
+        </AppText>
+        <AppText variant="figure" color={result.risk}>
+          {ratioText(result.ratio)}
+        </AppText>
+      </Headline>
+      {findings.filter(isGrave).map(finding => (
+        <Headline key={finding.title} {...finding} />
+      ))}
+      <RatioGauge ratio={result.ratio} />
+      {findings
+        .filter(finding => !isGrave(finding))
+        .map(({ tone, title, detail }) => (
+          <Note key={title} tone={tone} title={title}>
+            {detail}
+          </Note>
+        ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  headline: { gap: space.xs, padding: space.md, borderRadius: radius.control },
+  title: { flex: 1 },
+});
+
+export default VerdictCard;
