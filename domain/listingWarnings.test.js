@@ -3,7 +3,11 @@ import { oldestShownUpdate } from './discount.js';
 import { listingWarnings } from './listingWarnings.js';
 
 const TODAY = '2026-08-21';
-const RISEN = { priceKrw: 600_000_000, lowKrw: 570_000_000, highKrw: 630_000_000 };
+const RISEN = {
+  priceKrw: 600_000_000,
+  lowKrw: 570_000_000,
+  highKrw: 630_000_000,
+};
 
 const kindsFor = fields =>
   listingWarnings(
@@ -25,10 +29,21 @@ test.each([
   [{ priceKrw: 620_000_000, estimate: RISEN }, []],
   [{ priceKrw: 470_000_000, estimate: RISEN }, ['suspiciouslyLow']],
   [{ priceKrw: 670_000_000, estimate: { ...RISEN, highKrw: 680_000_000 } }, []],
-  [{ priceKrw: 600_000_000, averageKrw: 400_000_000, checkPrice: true, estimate: RISEN }, ['farAbove']],
+  [
+    {
+      priceKrw: 600_000_000,
+      averageKrw: 400_000_000,
+      checkPrice: true,
+      estimate: RISEN,
+    },
+    ['farAbove'],
+  ],
   [{ averageKrw: null }, ['fewDeals']],
   [{ averageKrw: null, dealType: 'jeonse' }, []],
-  [{ lat: null, priceKrw: 1, hiddenByOperator: true }, ['hiddenByOperator', 'suspiciouslyLow', 'noPosition']],
+  [
+    { lat: null, priceKrw: 1, hiddenByOperator: true },
+    ['hiddenByOperator', 'suspiciouslyLow', 'noPosition'],
+  ],
 ])('%j is warned of as %j', (fields, kinds) => {
   expect(kindsFor(fields)).toEqual(kinds);
 });
@@ -38,7 +53,9 @@ test('a listing is called expired exactly when the map hides it', () => {
   fc.assert(
     fc.property(fc.integer({ min: -200_000_000, max: 200_000_000 }), ms => {
       const updatedAt = new Date(cutOff + ms).toISOString();
-      expect(kindsFor({ updatedAt })).toEqual([ms < 0 ? 'expired' : 'expiresSoon']);
+      expect(kindsFor({ updatedAt })).toEqual([
+        ms < 0 ? 'expired' : 'expiresSoon',
+      ]);
     }),
     { seed: 1, examples: [[0], [-1]] },
   );

@@ -28,11 +28,17 @@ const BAD_REGISTRATION = bilingual(
 // Pasted numbers bring full-width digits, typographic dashes and unseen marks.
 const tidied = tidy => text =>
   typeof text === 'string'
-    ? tidy(text.normalize('NFKC').replace(/[‐-―−]/g, '-').replace(/[\u200b-\u200f\u202a-\u202e]/g, ''))
+    ? tidy(
+        text
+          .normalize('NFKC')
+          .replace(/[‐-―−]/g, '-')
+          .replace(/[\u200b-\u200f\u202a-\u202e]/g, ''),
+      )
     : text;
 
 // An area, mobile or 050x relay prefix, or a nationwide number such as 1588.
-const PHONE = /^(?:(02|050\d|0[13-578]\d|06[1-4])(\d{3,4})|(1[568]\d\d))(\d{4})$/;
+const PHONE =
+  /^(?:(02|050\d|0[13-578]\d|06[1-4])(\d{3,4})|(1[568]\d\d))(\d{4})$/;
 
 const phoneParts = text =>
   PHONE.exec(text.replace(/[\s().-]/g, '').replace(/^\+820?/, '0'))

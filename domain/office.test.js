@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { officeApplicationForm } from './office.js';
 
-const read = (name, typed) => officeApplicationForm.validateSyncAt(name, { [name]: typed });
+const read = (name, typed) =>
+  officeApplicationForm.validateSyncAt(name, { [name]: typed });
 
 test.each([
   ['02-123-4567', '02-123-4567'],
@@ -19,12 +20,16 @@ test.each([
   expect(read('phone', typed)).toBe(stored);
 });
 
-test.each(['', '123-4567', '010-1234', '*23#01012345678', '02-123-4567,,1', '060-700-1234'])(
-  'the phone "%s" is refused',
-  typed => {
-    expect(() => read('phone', typed)).toThrow('area code');
-  },
-);
+test.each([
+  '',
+  '123-4567',
+  '010-1234',
+  '*23#01012345678',
+  '02-123-4567,,1',
+  '060-700-1234',
+])('the phone "%s" is refused', typed => {
+  expect(() => read('phone', typed)).toThrow('area code');
+});
 
 test.each([
   ['11110-2015-00040', '11110-2015-00040'],
@@ -47,7 +52,9 @@ test('no spacing or punctuation changes a phone number', () => {
       gap,
       gap,
       (prefix, middle, last, first, second) => {
-        expect(read('phone', prefix + first + middle + second + last)).toBe(`${prefix}-${middle}-${last}`);
+        expect(read('phone', prefix + first + middle + second + last)).toBe(
+          `${prefix}-${middle}-${last}`,
+        );
       },
     ),
     { seed: 1 },

@@ -3,14 +3,20 @@ import { addDays } from './dates.js';
 import { closingDate, requestStatusOn } from './request.js';
 
 test('a request is open until the Korean day that it names as its closing date', () => {
-  const instants = fc.date({ min: new Date('2026-01-01'), max: new Date('2029-01-01'), noInvalidDate: true });
+  const instants = fc.date({
+    min: new Date('2026-01-01'),
+    max: new Date('2029-01-01'),
+    noInvalidDate: true,
+  });
   fc.assert(
     fc.property(instants, instant => {
       const request = { status: 'open', createdAt: instant.toISOString() };
       const closesOn = closingDate(request.createdAt);
       expect(requestStatusOn(addDays(closesOn, -1), request)).toBe('open');
       expect(requestStatusOn(closesOn, request)).toBe('closed');
-      expect(requestStatusOn(closesOn, { ...request, status: 'matched' })).toBe('matched');
+      expect(requestStatusOn(closesOn, { ...request, status: 'matched' })).toBe(
+        'matched',
+      );
     }),
     { seed: 1 },
   );

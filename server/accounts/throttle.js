@@ -17,11 +17,9 @@ const countAttempt = async ({ db, clock }, key) => {
     .insertInto('signInAttempts')
     .values({ key, attempts: 1, expiresAt: clock.inMinutes(WINDOW_MINUTES) })
     .onConflict(conflict =>
-      conflict
-        .column('key')
-        .doUpdateSet(eb => ({
-          attempts: eb('signInAttempts.attempts', '+', 1),
-        })),
+      conflict.column('key').doUpdateSet(eb => ({
+        attempts: eb('signInAttempts.attempts', '+', 1),
+      })),
     )
     .returning('attempts')
     .executeTakeFirstOrThrow();

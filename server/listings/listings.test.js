@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { GUEST, MILLION, done, outcome, seedMarket } from '../testing/seedMarket.js';
+import {
+  GUEST,
+  MILLION,
+  done,
+  outcome,
+  seedMarket,
+} from '../testing/seedMarket.js';
 import { seedOffice } from '../testing/seedPeople.js';
 import { seedComplex, seedDeals } from '../testing/seedPlaces.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -26,7 +32,9 @@ test('an edit changes what it names, clears what it blanks and keeps the rest', 
   const { post, edit } = await start(t);
   const listing = await done(post({ ...AD_ITEMS, tenantInPlace: true }));
   assert.deepEqual([listing.status, listing.discountPct], ['active', 10]);
-  const edited = await done(edit(listing, { priceKrw: 400 * MILLION, parking: ' ' }));
+  const edited = await done(
+    edit(listing, { priceKrw: 400 * MILLION, parking: ' ' }),
+  );
   assert.deepEqual(edited, {
     ...edited,
     ...AD_ITEMS,
@@ -62,10 +70,18 @@ test('only a monthly listing keeps a deposit, and only a sale has a discount', a
   const monthly = await done(
     post({ dealType: 'monthly', priceKrw: MILLION, depositKrw: 50 * MILLION }),
   );
-  assert.deepEqual([monthly.depositKrw, monthly.discountPct], [50 * MILLION, null]);
-  const jeonse = await done(edit(monthly, { dealType: 'jeonse', priceKrw: 250 * MILLION }));
+  assert.deepEqual(
+    [monthly.depositKrw, monthly.discountPct],
+    [50 * MILLION, null],
+  );
+  const jeonse = await done(
+    edit(monthly, { dealType: 'jeonse', priceKrw: 250 * MILLION }),
+  );
   assert.deepEqual([jeonse.depositKrw, jeonse.discountPct], [null, null]);
-  assert.equal(await outcome(edit(jeonse, { dealType: 'sale' })), '409 confirm_price');
+  assert.equal(
+    await outcome(edit(jeonse, { dealType: 'sale' })),
+    '409 confirm_price',
+  );
 });
 
 test('a price more than 40% from the average needs confirming, once', async t => {
@@ -81,7 +97,10 @@ test('a price more than 40% from the average needs confirming, once', async t =>
   const slip = await done(post({ priceKrw: 45_000, confirmPrice: true }));
   assert.equal(slip.checkPrice, true);
   assert.equal(await outcome(edit(slip, { rooms: 2 })), '200');
-  assert.equal(await outcome(edit(slip, { priceKrw: 46_000 })), '409 confirm_price');
+  assert.equal(
+    await outcome(edit(slip, { priceKrw: 46_000 })),
+    '409 confirm_price',
+  );
 });
 
 test('status only moves forward, and only by the office itself', async t => {
@@ -89,8 +108,14 @@ test('status only moves forward, and only by the office itself', async t => {
   const { as, post, edit } = market;
   const listing = await done(post());
   const { agent: rival } = await seedOffice(market);
-  assert.equal(await outcome(edit(listing, { status: 'closed' }, rival)), '403 forbidden');
-  assert.equal(await outcome(as(rival, `DELETE /listings/${listing.id}`)), '403 forbidden');
+  assert.equal(
+    await outcome(edit(listing, { status: 'closed' }, rival)),
+    '403 forbidden',
+  );
+  assert.equal(
+    await outcome(as(rival, `DELETE /listings/${listing.id}`)),
+    '403 forbidden',
+  );
   for (const [status, expected] of [
     ['reserved', '200'],
     ['active', '409 status_order'],
@@ -103,7 +128,8 @@ test('status only moves forward, and only by the office itself', async t => {
 });
 
 test('guests page through public listings, and an agent sees all of their own', async t => {
-  const { as, ids, post, edit, agent, office, complex, operator } = await start(t);
+  const { as, ids, post, edit, agent, office, complex, operator } =
+    await start(t);
   const [first, closed, hidden, last] = [
     await done(post()),
     await done(post()),
@@ -115,13 +141,17 @@ test('guests page through public listings, and an agent sees all of their own', 
   await done(edit(hidden, { hiddenByOperator: false }));
 
   const ofOffice = `GET /listings?officeId=${office.id}`;
-  assert.deepEqual(await ids(GUEST, `GET /listings?complexId=${complex.id}`), [last.id, first.id]);
+  assert.deepEqual(await ids(GUEST, `GET /listings?complexId=${complex.id}`), [
+    last.id,
+    first.id,
+  ]);
   const { next } = await done(as(GUEST, `${ofOffice}&limit=1`));
   assert.deepEqual(await ids(GUEST, `${ofOffice}&cursor=${next}`), [first.id]);
   assert.equal((await ids(agent, 'GET /listings')).length, 4);
   assert.equal(await outcome(as(GUEST, 'GET /listings')), '401 sign_in_needed');
 
-  const found = query => ids(operator, `GET /operator/listings?${encodeURI(query)}`);
+  const found = query =>
+    ids(operator, `GET /operator/listings?${encodeURI(query)}`);
   assert.deepEqual(await found('hidden=true'), [hidden.id]);
   assert.deepEqual(await found(`q=${closed.id}`), [closed.id]);
   assert.equal((await found('q=마을')).length, 4);
@@ -145,14 +175,24 @@ test("the form is given a complex's areas and a typed price's deviation", async 
   ]);
   const typed = 'GET /listings/reference?areaM2=84.5&priceKrw=550000000';
   const figures = await done(as(agent, `${typed}&complexId=${complex.id}`));
-  assert.deepEqual([figures.averageKrw, figures.discountPct], [500 * MILLION, -10]);
-  assert.equal(await outcome(as(agent, `${typed}&complexId=999`)), '404 not_found');
+  assert.deepEqual(
+    [figures.averageKrw, figures.discountPct],
+    [500 * MILLION, -10],
+  );
+  assert.equal(
+    await outcome(as(agent, `${typed}&complexId=999`)),
+    '404 not_found',
+  );
 });
 
 test('the listing check warns of what is wrong, and of nothing else', async t => {
   const market = await start(t);
   const { as, post, edit, passDays, agent } = market;
-  const unplaced = await seedComplex(market, { lot: '2', lat: null, lng: null });
+  const unplaced = await seedComplex(market, {
+    lot: '2',
+    lat: null,
+    lng: null,
+  });
   const complete = fields => done(post({ ...AD_ITEMS, ...fields }));
   const expired = await complete({ floor: 4 });
   await passDays(10);
@@ -163,7 +203,10 @@ test('the listing check warns of what is wrong, and of nothing else', async t =>
     [ageing, ['expiresSoon']],
     [await complete({ floor: 6 }), []],
     [await complete({ floor: 7, priceKrw: 690 * MILLION }), ['farAbove']],
-    [await complete({ floor: 8, priceKrw: 310 * MILLION }), ['suspiciouslyLow']],
+    [
+      await complete({ floor: 8, priceKrw: 310 * MILLION }),
+      ['suspiciouslyLow'],
+    ],
     [await complete({ floor: 9 }), ['duplicate']],
     [await complete({ floor: 9, priceKrw: 460 * MILLION }), ['duplicate']],
     [await complete({ complexId: unplaced.id }), ['noPosition', 'fewDeals']],
@@ -171,15 +214,24 @@ test('the listing check warns of what is wrong, and of nothing else', async t =>
   ]);
   await done(post({ floor: 6 }, (await seedOffice(market)).agent));
   await done(edit(await complete({ floor: 6 }), { status: 'closed' }));
-  const check = async () => (await done(as(agent, 'GET /listings/check'))).items;
+  const check = async () =>
+    (await done(as(agent, 'GET /listings/check'))).items;
   assert.deepEqual(
     (await check())[0].warnings.map(warning => warning.items),
     [['direction'], ['address', 'brokerName']],
   );
 
-  await done(as(agent, 'PUT /offices/mine', { address: '자하문로 1', brokerName: '박지수' }));
+  await done(
+    as(agent, 'PUT /offices/mine', {
+      address: '자하문로 1',
+      brokerName: '박지수',
+    }),
+  );
   assert.deepEqual(
-    (await check()).map(({ id, warnings }) => [id, warnings.map(({ kind }) => kind)]),
+    (await check()).map(({ id, warnings }) => [
+      id,
+      warnings.map(({ kind }) => kind),
+    ]),
     [...expected].map(([{ id }, kinds]) => [id, kinds]).reverse(),
   );
 });

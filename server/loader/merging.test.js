@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dongsText, salesCsv, shownData, startLoadStore } from '../testing/dataFiles.js';
+import {
+  dongsText,
+  salesCsv,
+  shownData,
+  startLoadStore,
+} from '../testing/dataFiles.js';
 import { seedListing } from '../testing/seedListings.js';
 import { seedOffice } from '../testing/seedPeople.js';
 import { removeLoad } from './loadPaths.js';
@@ -28,10 +33,15 @@ test('an older file does not bring a cancelled sale back', async t => {
   await store.load(salesCsv([{}]));
   assert.deepEqual(await column(store, 'deals', 'cancelled'), [1]);
 
-  const refiled = await store.load(salesCsv([CANCELLED, { 거래유형: '직거래' }]));
+  const refiled = await store.load(
+    salesCsv([CANCELLED, { 거래유형: '직거래' }]),
+  );
   assert.deepEqual(
     (await store.all('deals')).map(deal => [deal.cancelled, deal.direct]),
-    [[1, 0], [0, 1]],
+    [
+      [1, 0],
+      [0, 1],
+    ],
   );
 
   await removeLoad(store, newer.loadId);
@@ -44,13 +54,48 @@ const LATER = { 계약년월: '202607' };
 
 for (const [title, files, names, dealCount] of [
   ['a lost letter', [[named('더샾')], [named('더?', LATER)]], ['더샾'], 2],
-  ['a shortened name', [[named('백현2단지(주공)')], [named('백현2단지', LATER)]], ['백현2단지'], 2],
-  ['a new name with a shared deal', [[named('대망')], [named('마곡'), named('마곡', LATER)]], ['마곡'], 2],
-  ['a block number that became a lot', [[named('새빛', { 번지: 'BL-3-1' })], [named('새빛', LATER)]], ['새빛'], 2],
-  ['neighbours in one file', [[named('현대'), named('현대(고층)')]], ['현대', '현대(고층)'], 2],
-  ['numbered neighbours in two files', [[named('가든1')], [named('가든12', LATER)]], ['가든1', '가든12'], 2],
-  ['a complex rebuilt on its lot', [[named('삼성')], [named('삼성래미안', { ...LATER, 건축년도: '2025' })]], ['삼성', '삼성래미안'], 2],
-  ['namesakes on two lots', [[named('삼환')], [named('삼환', { 번지: '9' })]], ['삼환', '삼환'], 2],
+  [
+    'a shortened name',
+    [[named('백현2단지(주공)')], [named('백현2단지', LATER)]],
+    ['백현2단지'],
+    2,
+  ],
+  [
+    'a new name with a shared deal',
+    [[named('대망')], [named('마곡'), named('마곡', LATER)]],
+    ['마곡'],
+    2,
+  ],
+  [
+    'a block number that became a lot',
+    [[named('새빛', { 번지: 'BL-3-1' })], [named('새빛', LATER)]],
+    ['새빛'],
+    2,
+  ],
+  [
+    'neighbours in one file',
+    [[named('현대'), named('현대(고층)')]],
+    ['현대', '현대(고층)'],
+    2,
+  ],
+  [
+    'numbered neighbours in two files',
+    [[named('가든1')], [named('가든12', LATER)]],
+    ['가든1', '가든12'],
+    2,
+  ],
+  [
+    'a complex rebuilt on its lot',
+    [[named('삼성')], [named('삼성래미안', { ...LATER, 건축년도: '2025' })]],
+    ['삼성', '삼성래미안'],
+    2,
+  ],
+  [
+    'namesakes on two lots',
+    [[named('삼환')], [named('삼환', { 번지: '9' })]],
+    ['삼환', '삼환'],
+    2,
+  ],
 ]) {
   test(`${title}: ${names.length === 1 ? 'one complex' : 'two complexes'}`, async t => {
     const store = await startLoadStore(t);
@@ -66,7 +111,10 @@ test('an apartment and an officetel can share a lot and a name', async t => {
   const store = await startLoadStore(t);
   await store.load(salesCsv([{}]));
   await store.load(salesCsv([{}], '오피스텔'));
-  assert.deepEqual(await column(store, 'complexes', 'type'), ['apartment', 'officetel']);
+  assert.deepEqual(await column(store, 'complexes', 'type'), [
+    'apartment',
+    'officetel',
+  ]);
 });
 
 test('listings follow a merged complex, and keep a removed one alive', async t => {
@@ -90,7 +138,10 @@ test('listings follow a merged complex, and keep a removed one alive', async t =
   assert.deepEqual(await store.all('sightings'), []);
 
   await store.load(salesCsv([named('이웃', { 번지: '2' }), named('마곡')]));
-  assert.deepEqual(await column(store, 'complexes', 'id'), [oldest.id, neighbour.id]);
+  assert.deepEqual(await column(store, 'complexes', 'id'), [
+    oldest.id,
+    neighbour.id,
+  ]);
 });
 
 const OLD_DONG = ['4211010100', '강원도 춘천시 봉의동'];
@@ -111,7 +162,11 @@ const OTHER_FILES = [
 ];
 
 const anySale = fc.record({
-  시군구: fc.constantFrom(OLD_DONG[1], MOVED_DONG[1], '인천광역시 검단구 오류동'),
+  시군구: fc.constantFrom(
+    OLD_DONG[1],
+    MOVED_DONG[1],
+    '인천광역시 검단구 오류동',
+  ),
   번지: fc.constantFrom('1', '1', 'BL-1'),
   단지명: fc.constantFrom('더샾', '더?', '더샾(주공)', '벽산'),
   계약년월: fc.constantFrom('202604', '202605', '202606'),
@@ -120,11 +175,16 @@ const anySale = fc.record({
 });
 const anyFiles = fc
   .tuple(
-    fc.uniqueArray(fc.array(anySale, { minLength: 1, maxLength: 5 }).map(salesCsv), { minLength: 3, maxLength: 4 }),
+    fc.uniqueArray(
+      fc.array(anySale, { minLength: 1, maxLength: 5 }).map(salesCsv),
+      { minLength: 3, maxLength: 4 },
+    ),
     fc.subarray(OTHER_FILES),
   )
   .chain(([sales, others]) =>
-    fc.shuffledSubarray([...sales, ...others], { minLength: sales.length + others.length }),
+    fc.shuffledSubarray([...sales, ...others], {
+      minLength: sales.length + others.length,
+    }),
   );
 
 test('the store depends on which files count, not on order, repeats or removals', async t => {
@@ -141,13 +201,19 @@ test('the store depends on which files count, not on order, repeats or removals'
     for (const loadId of loadIds.values()) {
       await removeLoad(store, loadId);
     }
-    assert.deepEqual([await store.all('complexes'), await store.all('dealRows')], [[], []]);
+    assert.deepEqual(
+      [await store.all('complexes'), await store.all('dealRows')],
+      [[], []],
+    );
     return shown;
   };
   await fc.assert(
     fc.asyncProperty(anyFiles, async files => {
       const kept = files.toSpliced(1, 1).reverse();
-      assert.deepEqual(await shownAfter([...files, files[0]], files[1]), await shownAfter(kept));
+      assert.deepEqual(
+        await shownAfter([...files, files[0]], files[1]),
+        await shownAfter(kept),
+      );
     }),
     { seed: 2026, numRuns: 12 },
   );

@@ -2,21 +2,37 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { dateCell, decimalCell, textCell, wholeCell, yearCell } from './cells.js';
+import {
+  dateCell,
+  decimalCell,
+  textCell,
+  wholeCell,
+  yearCell,
+} from './cells.js';
 import { complexCells, regionCell } from './deals/dealCells.js';
-import { DELIMITERS, plainRowPattern, scanDelimited } from './files/delimited.js';
+import {
+  DELIMITERS,
+  plainRowPattern,
+  scanDelimited,
+} from './files/delimited.js';
 import { addressCell, lotOf } from './places/addresses.js';
 import { BadRow } from './problems.js';
 
 const SEEDED = { seed: 2026, numRuns: 500 };
-const textOf = (...pieces) => fc.string({ unit: fc.constantFrom(...pieces), size: 'medium', maxLength: 24 });
+const textOf = (...pieces) =>
+  fc.string({
+    unit: fc.constantFrom(...pieces),
+    size: 'medium',
+    maxLength: 24,
+  });
 
 // [line, ...cells] for each row. `width` turns the fast path on.
 const scanAll = async (texts, delimiter, width) => {
   const rows = [];
   const steps = scanDelimited(texts, {
     delimiter,
-    plainRow: width && plainRowPattern(delimiter, width, [...Array(width).keys()]),
+    plainRow:
+      width && plainRowPattern(delimiter, width, [...Array(width).keys()]),
     onPlainRow: (captures, line) => rows.push([line, ...captures.slice(2)]),
     onRow: (cells, line) => rows.push([line, ...(cells ?? [null])]),
   });
@@ -31,10 +47,21 @@ test('any table that is written as CSV reads back the same', () => {
   return fc.assert(
     fc.asyncProperty(
       fc.array(fc.tuple(cell, cell)),
-      fc.record({ delimiter: fc.constantFrom(...DELIMITERS), newline: fc.constantFrom('\n', '\r\n', '\r'), quotes: fc.boolean() }),
+      fc.record({
+        delimiter: fc.constantFrom(...DELIMITERS),
+        newline: fc.constantFrom('\n', '\r\n', '\r'),
+        quotes: fc.boolean(),
+      }),
       async (table, format) => {
-        const rows = await scanAll([Papa.unparse(table, format)], format.delimiter, 2);
-        assert.deepEqual(rows.map(row => row.slice(1)), table);
+        const rows = await scanAll(
+          [Papa.unparse(table, format)],
+          format.delimiter,
+          2,
+        );
+        assert.deepEqual(
+          rows.map(row => row.slice(1)),
+          table,
+        );
       },
     ),
     SEEDED,
@@ -43,8 +70,13 @@ test('any table that is written as CSV reads back the same', () => {
 
 test('the fast path never reads any text differently from Papa Parse', () =>
   fc.assert(
-    fc.asyncProperty(textOf('a', ',', '"', '","', ' ', '\n', '\r\n'), async text =>
-      assert.deepEqual(await scanAll([text], ',', 2), await scanAll([text], ',')),
+    fc.asyncProperty(
+      textOf('a', ',', '"', '","', ' ', '\n', '\r\n'),
+      async text =>
+        assert.deepEqual(
+          await scanAll([text], ',', 2),
+          await scanAll([text], ','),
+        ),
     ),
     SEEDED,
   ));
@@ -53,7 +85,10 @@ test('rows do not depend on where the file is cut into chunks', async () => {
   const text = '1,"two\r\nlines"\r\n"3",4\r\n'.repeat(2000);
   const whole = await scanAll([text], ',', 2);
   for (let cut = 40_000; cut < 40_024; cut++) {
-    assert.deepEqual(await scanAll([text.slice(0, cut), text.slice(cut)], ',', 2), whole);
+    assert.deepEqual(
+      await scanAll([text.slice(0, cut), text.slice(cut)], ',', 2),
+      whole,
+    );
   }
 });
 
@@ -68,7 +103,22 @@ test('any cell gives a storable value or a reason', () => {
     regionCell,
     addressCell,
   ];
-  const nearlyValid = textOf('서울 ', '중구 ', '명동', '산', '로', '2026', '1', '0', '-', '.', ',', 'e', ' ', '\0');
+  const nearlyValid = textOf(
+    '서울 ',
+    '중구 ',
+    '명동',
+    '산',
+    '로',
+    '2026',
+    '1',
+    '0',
+    '-',
+    '.',
+    ',',
+    'e',
+    ' ',
+    '\0',
+  );
   fc.assert(
     fc.property(fc.oneof(nearlyValid, fc.string({ unit: 'binary' })), cell => {
       for (const read of readers) {
@@ -79,7 +129,10 @@ test('any cell gives a storable value or a reason', () => {
           assert.ok(problem instanceof BadRow, problem.stack);
           outcome = problem.message;
         }
-        assert.doesNotMatch(String(outcome?.address ?? outcome), /NaN|Infinity|\0/);
+        assert.doesNotMatch(
+          String(outcome?.address ?? outcome),
+          /NaN|Infinity|\0/,
+        );
       }
     }),
     { ...SEEDED, numRuns: 3000 },
@@ -94,24 +147,46 @@ test('a lot reads the same from a deal file and from a typed address', () =>
       fc.nat(9999),
       fc.constantFrom('', '번지', ' 한빛마을 101동', ' (청운동)'),
       (hill, main, sub, tail) => {
-        const lot = lotOf(`${hill}${main}-${sub}`, String(main).padStart(4, '0'), `${sub}`);
-        assert.deepEqual(addressCell(`서울시  종로구 종로1가 ${hill}${main}-${sub}${tail}`), {
-          regionKey: '서울 종로구 ',
-          address: `종로1가 ${lot}`,
-        });
+        const lot = lotOf(
+          `${hill}${main}-${sub}`,
+          String(main).padStart(4, '0'),
+          `${sub}`,
+        );
+        assert.deepEqual(
+          addressCell(`서울시  종로구 종로1가 ${hill}${main}-${sub}${tail}`),
+          {
+            regionKey: '서울 종로구 ',
+            address: `종로1가 ${lot}`,
+          },
+        );
       },
     ),
     SEEDED,
   ));
 
 test('numbers and dates as spreadsheets write them', () => {
-  for (const cell of ['78,000', '78 000', '78.000', '78,000.00', '7.8E+04', '₩78,000', '７８０００', '="78000"']) {
+  for (const cell of [
+    '78,000',
+    '78 000',
+    '78.000',
+    '78,000.00',
+    '7.8E+04',
+    '₩78,000',
+    '７８０００',
+    '="78000"',
+  ]) {
     assert.equal(wholeCell(cell, '금액', 1, 1e6), 78_000, cell);
   }
   for (const cell of ['', '7,8', '78,00,0', '0x10', '7억']) {
     assert.throws(() => wholeCell(cell, '금액', 0, 1e6), BadRow, cell);
   }
-  for (const cell of ['20260105', '2026. 1. 5.', '2026년 1월 5일', '2026-01-05 00:00:00.0', '46027']) {
+  for (const cell of [
+    '20260105',
+    '2026. 1. 5.',
+    '2026년 1월 5일',
+    '2026-01-05 00:00:00.0',
+    '46027',
+  ]) {
     assert.equal(dateCell(cell), '2026-01-05', cell);
   }
   assert.throws(() => dateCell('01/05/2026'), BadRow);

@@ -1,17 +1,29 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toCm2 } from '../../domain/area.js';
-import { averageOf, comparablePeriod, comparableSales, tallyOf } from '../../domain/discount.js';
+import {
+  averageOf,
+  comparablePeriod,
+  comparableSales,
+  tallyOf,
+} from '../../domain/discount.js';
 import { openStore } from '../db/store.js';
 import { findRegion } from '../regions/queries.js';
 import { shownData, startLoadStore } from '../testing/dataFiles.js';
-import { needsRealData, readReference, referencePath } from '../testing/realData.js';
+import {
+  needsRealData,
+  readReference,
+  referencePath,
+} from '../testing/realData.js';
 import { loadFiles } from './loadFiles.js';
 import { storeTotals } from './storeTotals.js';
 
 const expected = () => readReference('data/expected.json');
 const loadReal = (store, files) =>
-  loadFiles(store, files.map(file => referencePath(`data/${file}`)));
+  loadFiles(
+    store,
+    files.map(file => referencePath(`data/${file}`)),
+  );
 
 test('each real deal file loads whole by itself', needsRealData, async t => {
   const { clock } = await startLoadStore(t);
@@ -32,7 +44,8 @@ test('each real deal file loads whole by itself', needsRealData, async t => {
 });
 
 test('overlapping downloads merge, in either order', needsRealData, async t => {
-  const { files, rowsRead, stored, cancelled } = expected().overlappingDownloads;
+  const { files, rowsRead, stored, cancelled } =
+    expected().overlappingDownloads;
   const results = [];
   for (const order of [files, files.toReversed()]) {
     const store = await startLoadStore(t);
@@ -62,7 +75,9 @@ test("Seoul's files give the known averages", needsRealData, async t => {
       .selectFrom('complexes')
       .innerJoin('deals', 'complexId', 'complexes.id')
       .selectAll('deals')
-      .where(eb => eb.and({ regionName, lot, name: complex, type: 'apartment' }))
+      .where(eb =>
+        eb.and({ regionName, lot, name: complex, type: 'apartment' }),
+      )
       .execute();
     const sales = comparableSales(own, toCm2(areaM2), comparablePeriod(today));
     assert.deepEqual(
@@ -75,7 +90,10 @@ test("Seoul's files give the known averages", needsRealData, async t => {
 test('old and new region codes reach one place', needsRealData, async t => {
   const store = await startLoadStore(t);
   await loadReal(store, ['downloads/resaved_korea_apt_sale_202308.csv']);
-  await loadReal(store, ['seoul/legal-dongs-202607.txt', 'downloads/legal_dongs_202606.txt']);
+  await loadReal(store, [
+    'seoul/legal-dongs-202607.txt',
+    'downloads/legal_dongs_202606.txt',
+  ]);
   for (const [code, fullName] of Object.entries({
     4200000000: '강원특별자치도',
     4211010100: '강원특별자치도 춘천시 봉의동',

@@ -8,7 +8,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { openStore } from '../db/store.js';
-import { salesCsv, shownData, startLoadStore, writeDataFile } from '../testing/dataFiles.js';
+import {
+  salesCsv,
+  shownData,
+  startLoadStore,
+  writeDataFile,
+} from '../testing/dataFiles.js';
 import { seedListing } from '../testing/seedListings.js';
 import { seedOffice } from '../testing/seedPeople.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -31,30 +36,53 @@ const manySales = (count, cells) =>
 test('the command reports in JSON, fails on a refused file, and removes a load', async t => {
   const store = await startLoadStore(t);
   const run = (...words) => {
-    const { status, stdout } = spawnSync(process.execPath, [...COMMAND, '--json', ...words], {
-      env: { ...process.env, ...store.env },
-    });
+    const { status, stdout } = spawnSync(
+      process.execPath,
+      [...COMMAND, '--json', ...words],
+      {
+        env: { ...process.env, ...store.env },
+      },
+    );
     return { status, ...JSON.parse(stdout) };
   };
   const file = await writeDataFile(store, salesCsv([{}, { 층: 'x' }]));
   const { status, files, store: totals } = run(`${file}.missing`, file);
   const { kind, rows, added, rejected, loadId } = files[1];
   assert.deepEqual([status, files[0].error], [1, 'No such file or folder']);
-  assert.deepEqual([files[1].file, kind, rows, added, rejected], [file, 'sales', 2, 1, 1]);
-  assert.deepEqual(totals, { sales: 1, cancelledSales: 0, jeonse: 0, assessedUnits: 0, complexes: 1, unplacedComplexes: 1, uncodedComplexes: 1 });
-  assert.deepEqual(run('--remove', `${loadId}`), { status: 0, removed: loadId });
+  assert.deepEqual(
+    [files[1].file, kind, rows, added, rejected],
+    [file, 'sales', 2, 1, 1],
+  );
+  assert.deepEqual(totals, {
+    sales: 1,
+    cancelledSales: 0,
+    jeonse: 0,
+    assessedUnits: 0,
+    complexes: 1,
+    unplacedComplexes: 1,
+    uncodedComplexes: 1,
+  });
+  assert.deepEqual(run('--remove', `${loadId}`), {
+    status: 0,
+    removed: loadId,
+  });
   assert.deepEqual(await store.all('deals'), []);
 });
 
 test('a server answers and saves during two loads at once, then shows their data', async t => {
   const server = await startTestServer(t);
   const write = contents => writeDataFile(server, contents);
-  await loadPaths(server, [await write(salesCsv([{}])), await write('주소,위도,경도\n서울 종로구 청운동 1-15,37.5,127')]);
+  await loadPaths(server, [
+    await write(salesCsv([{}])),
+    await write('주소,위도,경도\n서울 종로구 청운동 1-15,37.5,127'),
+  ]);
   const [complex] = (await server.call('GET /complexes?q=한빛')).body.items;
   const office = await seedOffice(server);
   await seedListing(server, office, complex);
   const discounts = async () =>
-    (await server.call('GET /map/listings?bbox=126,37,128,38')).body.items.map(each => each.discountPct);
+    (await server.call('GET /map/listings?bbox=126,37,128,38')).body.items.map(
+      each => each.discountPct,
+    );
   assert.deepEqual(await discounts(), []);
 
   let running = true;
@@ -65,7 +93,9 @@ test('a server answers and saves during two loads at once, then shows their data
   ).finally(() => (running = false));
   while (running) {
     await seedListing(server, office, complex, { dealType: 'jeonse' });
-    assert.ok([1, 12_001, 12_003].includes((await storeTotals(server.db)).sales));
+    assert.ok(
+      [1, 12_001, 12_003].includes((await storeTotals(server.db)).sales),
+    );
     await sleep(20);
   }
   const [{ files }] = await loads;
@@ -80,8 +110,15 @@ test('a load that fails at its last step leaves nothing for the next to publish'
   const store = await startLoadStore(t);
   await store.load(salesCsv([{}]));
   const before = await shownData(store.db);
-  t.mock.method(salesReader, 'publish', () => Promise.reject(new Error('gone')), { times: 1 });
-  const { error } = await store.load(salesCsv([{ 해제사유발생일: '20260601' }, { 번지: '2' }]));
+  t.mock.method(
+    salesReader,
+    'publish',
+    () => Promise.reject(new Error('gone')),
+    { times: 1 },
+  );
+  const { error } = await store.load(
+    salesCsv([{ 해제사유발생일: '20260601' }, { 번지: '2' }]),
+  );
   assert.match(error, /gone/);
   await store.load(salesCsv([{ 거래유형: '-' }]));
   assert.deepEqual(await shownData(store.db), before);
@@ -89,8 +126,13 @@ test('a load that fails at its last step leaves nothing for the next to publish'
 });
 
 test('a full disk is named, and the load works once there is room', async t => {
-  const store = { ...(await startLoadStore(t)), db: await openStore({}), location: {} };
-  const limitPages = count => sql`pragma max_page_count = ${sql.lit(count)}`.execute(store.db);
+  const store = {
+    ...(await startLoadStore(t)),
+    db: await openStore({}),
+    location: {},
+  };
+  const limitPages = count =>
+    sql`pragma max_page_count = ${sql.lit(count)}`.execute(store.db);
   const { rows } = await sql`pragma page_count`.execute(store.db);
   const file = await writeDataFile(store, salesCsv(manySales(5000)));
   await limitPages(rows[0].page_count + 60);
@@ -106,10 +148,14 @@ test('20 kills at random moments leave no file half loaded', async t => {
   // Each round cancels the last round's sales and adds as many, in new complexes.
   const fileOf = round =>
     salesCsv([
-      ...manySales(SIZE, { 시군구: `서울특별시 중구 ${round}동`, 해제사유발생일: '20260601' }),
+      ...manySales(SIZE, {
+        시군구: `서울특별시 중구 ${round}동`,
+        해제사유발생일: '20260601',
+      }),
       ...manySales(SIZE, { 시군구: `서울특별시 중구 ${round + 1}동` }),
     ]);
-  const afterRound = round => [(round + 2) * SIZE, (round + 1) * SIZE, (round + 2) * 50].join();
+  const afterRound = round =>
+    [(round + 2) * SIZE, (round + 1) * SIZE, (round + 2) * 50].join();
   // The lock waits out a commit that PostgreSQL is still finishing for the dead.
   const state = () =>
     withLoadLock(store, async db => {
@@ -118,32 +164,50 @@ test('20 kills at random moments leave no file half loaded', async t => {
     });
   const startCommand = async round => {
     const { length } = await store.all('loads');
-    const child = spawn(process.execPath, [...COMMAND, await writeDataFile(store, fileOf(round))], {
-      env: { ...process.env, ...store.env },
-      stdio: 'ignore',
-    });
+    const child = spawn(
+      process.execPath,
+      [...COMMAND, await writeDataFile(store, fileOf(round))],
+      {
+        env: { ...process.env, ...store.env },
+        stdio: 'ignore',
+      },
+    );
     const exited = once(child, 'exit');
-    while (child.exitCode === null && (await store.all('loads')).length === length) {
+    while (
+      child.exitCode === null &&
+      (await store.all('loads')).length === length
+    ) {
       await sleep(5);
     }
     return { child, exited };
   };
 
-  await (await startCommand(0)).exited;
+  await (
+    await startCommand(0)
+  ).exited;
   const [{ startedAt, finishedAt }] = await store.all('loads');
   const loadMs = Date.parse(finishedAt) - Date.parse(startedAt);
-  const moments = fc.sample(fc.noBias(fc.nat(100)), { seed: 2026, numRuns: 20 });
+  const moments = fc.sample(fc.noBias(fc.nat(100)), {
+    seed: 2026,
+    numRuns: 20,
+  });
   for (const [previous, percent] of moments.entries()) {
     const round = previous + 1;
     const { child, exited } = await startCommand(round);
     await sleep((loadMs * percent) / 100);
     child.kill('SIGKILL');
     await exited;
-    assert.ok([afterRound(previous), afterRound(round)].includes(await state()));
+    assert.ok(
+      [afterRound(previous), afterRound(round)].includes(await state()),
+    );
     assert.equal((await store.load(fileOf(round))).error, undefined);
     assert.equal(await state(), afterRound(round));
   }
-  const cutShort = (await store.all('loads')).filter(load => load.errorCode === 'interrupted');
+  const cutShort = (await store.all('loads')).filter(
+    load => load.errorCode === 'interrupted',
+  );
   assert.ok(cutShort.length > 0);
-  t.diagnostic(`${cutShort.length} of the kills came before the load was published`);
+  t.diagnostic(
+    `${cutShort.length} of the kills came before the load was published`,
+  );
 });

@@ -23,23 +23,37 @@ const start = async t => {
 };
 
 test('deleting a listing leaves only the office of an accepted proposal', async t => {
-  const { as, ids, reread, agent, office, listing, matched, open } = await start(t);
-  assert.equal(await outcome(as(agent, `DELETE /listings/${listing.id}`)), '204');
+  const { as, ids, reread, agent, office, listing, matched, open } =
+    await start(t);
+  assert.equal(
+    await outcome(as(agent, `DELETE /listings/${listing.id}`)),
+    '204',
+  );
   assert.deepEqual(await ids(GUEST, MAP), []);
   assert.deepEqual((await reread(open)).proposals, []);
   const [kept] = (await reread(matched)).proposals;
-  assert.deepEqual([kept.listingId, kept.listing, kept.office.phone], [null, null, office.phone]);
+  assert.deepEqual(
+    [kept.listingId, kept.listing, kept.office.phone],
+    [null, null, office.phone],
+  );
 });
 
 test('revoking an office hides all of it, and verifying it again restores its listings', async t => {
-  const { as, decide, ids, propose, reread, office, listing, matched, open } = await start(t);
+  const { as, decide, ids, propose, reread, office, listing, matched, open } =
+    await start(t);
   await done(decide(office.id, 'revoke'));
   assert.deepEqual(await ids(GUEST, MAP), []);
   assert.deepEqual(await ids(GUEST, `GET /listings?officeId=${office.id}`), []);
-  assert.equal(await outcome(as(GUEST, `GET /offices/${office.id}`)), '404 not_found');
+  assert.equal(
+    await outcome(as(GUEST, `GET /offices/${office.id}`)),
+    '404 not_found',
+  );
   assert.deepEqual((await reread(open)).proposals, []);
   const [kept] = (await reread(matched)).proposals;
-  assert.deepEqual([kept.listing, kept.office.phone, kept.office.verified], [null, null, false]);
+  assert.deepEqual(
+    [kept.listing, kept.office.phone, kept.office.verified],
+    [null, null, false],
+  );
 
   await done(decide(office.id, 'verify'));
   assert.deepEqual(await ids(GUEST, MAP), [listing.id]);
@@ -48,10 +62,17 @@ test('revoking an office hides all of it, and verifying it again restores its li
 
 for (const route of ['DELETE /account', 'DELETE /offices/mine']) {
   test(`${route} leaves nothing of the office`, async t => {
-    const { as, assertEmpty, ids, reread, agent, matched, open } = await start(t);
+    const { as, assertEmpty, ids, reread, agent, matched, open } =
+      await start(t);
     assert.equal(await outcome(as(agent, route)), '204');
     assert.deepEqual(await ids(GUEST, MAP), []);
-    await assertEmpty('offices', 'officeDongs', 'listings', 'proposals', 'requestAnswers');
+    await assertEmpty(
+      'offices',
+      'officeDongs',
+      'listings',
+      'proposals',
+      'requestAnswers',
+    );
     assert.equal((await reread(matched)).status, 'closed');
     assert.equal((await reread(open)).status, 'open');
   });

@@ -27,7 +27,9 @@ export const listOpenRequests = async (db, clock, agent, paging) => {
   const { items, next } = await pageById(
     selectRequests(db)
       .leftJoin('requestAnswers', join =>
-        join.onRef('requestAnswers.requestId', '=', 'requests.id').on('requestAnswers.officeId', '=', officeId),
+        join
+          .onRef('requestAnswers.requestId', '=', 'requests.id')
+          .on('requestAnswers.officeId', '=', officeId),
       )
       .select('requestAnswers.officeId as answeredBy')
       .where(
@@ -77,6 +79,8 @@ export const listCandidates = async (db, clock, agent, requestId, paging) => {
     ...presentListing(row),
     mismatches: misses.flatMap(([name]) => (row[`${name}Missed`] ? name : [])),
   }));
-  const [request] = await requestDongs.addTo(db, [conditionsView(clock, wanted)]);
+  const [request] = await requestDongs.addTo(db, [
+    conditionsView(clock, wanted),
+  ]);
   return { items: candidates, next, request };
 };

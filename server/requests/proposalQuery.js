@@ -84,8 +84,13 @@ export const readProposal = async (db, clock, id) => {
 
 const withRequests = async (db, clock, proposals) => {
   const ids = proposals.map(proposal => proposal.requestId);
-  const rows = ids.length ? await selectRequests(db).where('id', 'in', ids).execute() : [];
-  const requests = await requestDongs.addTo(db, rows.map(row => conditionsView(clock, row)));
+  const rows = ids.length
+    ? await selectRequests(db).where('id', 'in', ids).execute()
+    : [];
+  const requests = await requestDongs.addTo(
+    db,
+    rows.map(row => conditionsView(clock, row)),
+  );
   return proposals.map(proposal => ({
     ...proposal,
     request: requests.find(({ id }) => id === proposal.requestId),

@@ -10,21 +10,35 @@ const SINGYO = { code: '1111010200', fullName: '서울특별시 종로구 신교
 
 const start = async t => seedMarket(await startTestServer(t));
 
-const statuses = request => [request.status, ...request.proposals.map(({ status }) => status)];
+const statuses = request => [
+  request.status,
+  ...request.proposals.map(({ status }) => status),
+];
 
 test('accepting a proposal matches the request and declines the rest', async t => {
-  const { ask, accept, close, ids, reread, rivalProposal, seeker } = await start(t);
+  const { ask, accept, close, ids, reread, rivalProposal, seeker } =
+    await start(t);
   const request = await done(ask());
   const chosen = await rivalProposal(request);
-  const [other] = await Promise.all([1, 2, 3].map(() => rivalProposal(request)));
+  const [other] = await Promise.all(
+    [1, 2, 3].map(() => rivalProposal(request)),
+  );
   assert.equal(await outcome(accept(chosen, chosen.agent)), '404 not_found');
 
   assert.equal((await done(accept(chosen))).status, 'accepted');
   const matched = await reread(request);
-  assert.deepEqual(statuses(matched), ['matched', 'accepted', 'declined', 'declined']);
+  assert.deepEqual(statuses(matched), [
+    'matched',
+    'accepted',
+    'declined',
+    'declined',
+  ]);
   assert.equal(matched.proposalCount, 4);
   assert.equal(matched.proposals[0].listing.discountPct, 10);
-  assert.equal((await ids(seeker, `GET /proposals?requestId=${request.id}`)).length, 4);
+  assert.equal(
+    (await ids(seeker, `GET /proposals?requestId=${request.id}`)).length,
+    4,
+  );
   assert.deepEqual(await ids(chosen.agent, 'GET /proposals'), [chosen.id]);
   assert.equal(await outcome(accept(chosen)), '200');
   assert.equal(await outcome(accept(other)), '409 request_not_open');
@@ -33,7 +47,11 @@ test('accepting a proposal matches the request and declines the rest', async t =
 
 test('a fourth open request waits until one is closed', async t => {
   const { ask, close, ids, seeker } = await start(t);
-  const [first, second, third] = [await done(ask()), await done(ask()), await done(ask())];
+  const [first, second, third] = [
+    await done(ask()),
+    await done(ask()),
+    await done(ask()),
+  ];
   assert.equal(await outcome(ask()), '409 request_limit');
   await done(close(third));
   const fourth = await done(ask());
@@ -45,7 +63,17 @@ test('a fourth open request waits until one is closed', async t => {
 
 test('a request closes after 30 days, before the daily job and after it', async t => {
   const market = await start(t);
-  const { ask, accept, ids, passDays, post, propose, reread, rivalProposal, agent } = market;
+  const {
+    ask,
+    accept,
+    ids,
+    passDays,
+    post,
+    propose,
+    reread,
+    rivalProposal,
+    agent,
+  } = market;
   const [request] = [await done(ask()), await done(ask()), await done(ask())];
   const proposal = await rivalProposal(request);
   const listing = await done(post());
@@ -57,14 +85,21 @@ test('a request closes after 30 days, before the daily job and after it', async 
   assert.deepEqual(statuses(expired), ['closed', 'declined']);
   assert.equal(expired.closesOn, market.clock.today());
   assert.equal(await outcome(accept(proposal)), '409 request_not_open');
-  assert.equal(await outcome(propose(request, listing)), '409 request_not_open');
+  assert.equal(
+    await outcome(propose(request, listing)),
+    '409 request_not_open',
+  );
   const fresh = await done(ask());
   assert.deepEqual(await ids(agent, 'GET /requests'), [fresh.id]);
 
   await closeExpired(market);
   assert.deepEqual(await reread(request), expired);
   assert.deepEqual(
-    await market.db.selectFrom('requests').select('id').where('status', '=', 'open').execute(),
+    await market.db
+      .selectFrom('requests')
+      .select('id')
+      .where('status', '=', 'open')
+      .execute(),
     [{ id: fresh.id }],
   );
 });
@@ -86,41 +121,79 @@ test("agents see their own dongs' requests, and nothing of who asked", async t =
   const open = await done(as(agent, 'GET /requests'));
   assert.equal(open.items[0].answered, true);
   await done(accept(proposal));
-  const seen = JSON.stringify([open, proposal, await done(as(agent, 'GET /proposals'))]);
+  const seen = JSON.stringify([
+    open,
+    proposal,
+    await done(as(agent, 'GET /proposals')),
+  ]);
   for (const secret of [seeker.email, seeker.id, seeker.displayName]) {
     assert.ok(!seen.includes(secret));
   }
 
   const { agent: unverified } = await seedOffice(market, { verified: false });
-  assert.equal(await outcome(as(unverified, 'GET /requests?scope=open')), '403 office_not_verified');
-  assert.equal(await outcome(propose(near, listing, unverified)), '403 office_not_verified');
+  assert.equal(
+    await outcome(as(unverified, 'GET /requests?scope=open')),
+    '403 office_not_verified',
+  );
+  assert.equal(
+    await outcome(propose(near, listing, unverified)),
+    '403 office_not_verified',
+  );
   const stranger = await seedUser(market);
-  assert.deepEqual(await ids(stranger, `GET /proposals?requestId=${near.id}`), []);
+  assert.deepEqual(
+    await ids(stranger, `GET /proposals?requestId=${near.id}`),
+    [],
+  );
   assert.deepEqual(await ids(stranger, 'GET /proposals?scope=sent'), []);
   for (const method of ['GET', 'PUT', 'DELETE']) {
-    assert.equal(await outcome(as(stranger, `${method} /requests/${far.id}`)), '404 not_found');
+    assert.equal(
+      await outcome(as(stranger, `${method} /requests/${far.id}`)),
+      '404 not_found',
+    );
   }
 });
 
 test("only the office's own active listing can be proposed or accepted", async t => {
-  const { as, ask, accept, post, propose, reread, rivalProposal, agent, operator } = await start(t);
+  const {
+    as,
+    ask,
+    accept,
+    post,
+    propose,
+    reread,
+    rivalProposal,
+    agent,
+    operator,
+  } = await start(t);
   const request = await done(ask());
-  const [sold, hidden] = [await rivalProposal(request), await rivalProposal(request)];
+  const [sold, hidden] = [
+    await rivalProposal(request),
+    await rivalProposal(request),
+  ];
   assert.equal(await outcome(propose(request, sold.listing)), '403 forbidden');
   const reserved = await done(post());
   await done(as(agent, `PUT /listings/${reserved.id}`, { status: 'reserved' }));
-  assert.equal(await outcome(propose(request, reserved)), '409 listing_unavailable');
+  assert.equal(
+    await outcome(propose(request, reserved)),
+    '409 listing_unavailable',
+  );
 
-  await done(as(sold.agent, `PUT /listings/${sold.listingId}`, { status: 'closed' }));
+  await done(
+    as(sold.agent, `PUT /listings/${sold.listingId}`, { status: 'closed' }),
+  );
   await done(as(operator, `POST /operator/listings/${hidden.listingId}/hide`));
   assert.equal(await outcome(accept(sold)), '409 listing_unavailable');
   assert.equal(await outcome(accept(hidden)), '409 listing_unavailable');
   const { proposals } = await reread(request);
-  assert.deepEqual(proposals.map(({ listing }) => listing?.status), [undefined, 'closed']);
+  assert.deepEqual(
+    proposals.map(({ listing }) => listing?.status),
+    [undefined, 'closed'],
+  );
 });
 
 test('neither withdrawing, deleting the listing nor a decline earns a second proposal', async t => {
-  const { as, ask, post, propose, reread, rivalProposal, seeker } = await start(t);
+  const { as, ask, post, propose, reread, rivalProposal, seeker } =
+    await start(t);
   const request = await done(ask());
   for (const undo of [
     ({ agent, id }) => as(agent, `DELETE /proposals/${id}`),
@@ -130,7 +203,10 @@ test('neither withdrawing, deleting the listing nor a decline earns a second pro
     const proposal = await rivalProposal(request);
     await done(undo(proposal));
     const another = await done(post({}, proposal.agent));
-    assert.equal(await outcome(propose(request, another, proposal.agent)), '409 already_proposed');
+    assert.equal(
+      await outcome(propose(request, another, proposal.agent)),
+      '409 already_proposed',
+    );
   }
   assert.deepEqual(statuses(await reread(request)), ['open', 'declined']);
 });
@@ -164,7 +240,10 @@ test("the office's listings come best match first, page after page", async t => 
   const first = await done(as(agent, route));
   const second = await done(as(agent, `${route}&cursor=${first.next}`));
   assert.deepEqual(
-    [...first.items, ...second.items].map(({ id, mismatches }) => [id, mismatches]),
+    [...first.items, ...second.items].map(({ id, mismatches }) => [
+      id,
+      mismatches,
+    ]),
     expected,
   );
   assert.equal(second.next, null);

@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { APPLICATION, done, outcome, seedMarket } from '../testing/seedMarket.js';
+import {
+  APPLICATION,
+  done,
+  outcome,
+  seedMarket,
+} from '../testing/seedMarket.js';
 import { seedOffice, seedUser } from '../testing/seedPeople.js';
 import { startTestServer } from '../testing/testServer.js';
 
 const start = async t => seedMarket(await startTestServer(t));
 
-const twenty = make => Promise.all(Array.from({ length: 20 }, (_, index) => make(index)));
+const twenty = make =>
+  Promise.all(Array.from({ length: 20 }, (_, index) => make(index)));
 
 const tally = async calls => {
   const counts = {};
@@ -19,24 +25,32 @@ const tally = async calls => {
 // Starts the calls in either order, and says which of them succeeded.
 const race = async (round, calls) => {
   const inOrder = list => (round % 2 ? list.toReversed() : list);
-  const answers = inOrder(await Promise.all(inOrder(calls).map(call => call())));
+  const answers = inOrder(
+    await Promise.all(inOrder(calls).map(call => call())),
+  );
   assert.ok(answers.every(({ status }) => status < 500));
   return answers.map(({ status }) => status < 300);
 };
 
 test('twenty requests at once leave three open', async t => {
   const { ask } = await start(t);
-  assert.deepEqual(await tally(twenty(() => ask())), { 201: 3, '409 request_limit': 17 });
+  assert.deepEqual(await tally(twenty(() => ask())), {
+    201: 3,
+    '409 request_limit': 17,
+  });
 });
 
 test("twenty of an office's proposals at once leave one", async t => {
   const { ask, post, propose } = await start(t);
   const request = await done(ask());
   const listings = await twenty(() => done(post()));
-  assert.deepEqual(await tally(twenty(index => propose(request, listings[index]))), {
-    201: 1,
-    '409 already_proposed': 19,
-  });
+  assert.deepEqual(
+    await tally(twenty(index => propose(request, listings[index]))),
+    {
+      201: 1,
+      '409 already_proposed': 19,
+    },
+  );
 });
 
 test('accepting twenty proposals at once accepts one', async t => {
@@ -48,19 +62,28 @@ test('accepting twenty proposals at once accepts one', async t => {
     '409 request_not_open': 19,
   });
   const { items } = await done(as(seeker, 'GET /proposals'));
-  assert.deepEqual(items.map(({ status }) => status).sort(), ['accepted', ...Array(19).fill('declined')]);
+  assert.deepEqual(items.map(({ status }) => status).sort(), [
+    'accepted',
+    ...Array(19).fill('declined'),
+  ]);
 });
 
 test('twenty applications at once make one office, and one number is verified once', async t => {
   const market = await start(t);
   const { as, decide, seeker } = market;
   const apply = user => as(user, 'POST /offices/apply', APPLICATION);
-  assert.deepEqual(await tally(twenty(() => apply(seeker))), { 201: 1, '409 already_applied': 19 });
-  const offices = await twenty(async () => done(apply(await seedUser(market))));
-  assert.deepEqual(await tally(twenty(index => decide(offices[index].id, 'verify'))), {
-    200: 1,
-    '409 registration_taken': 19,
+  assert.deepEqual(await tally(twenty(() => apply(seeker))), {
+    201: 1,
+    '409 already_applied': 19,
   });
+  const offices = await twenty(async () => done(apply(await seedUser(market))));
+  assert.deepEqual(
+    await tally(twenty(index => decide(offices[index].id, 'verify'))),
+    {
+      200: 1,
+      '409 registration_taken': 19,
+    },
+  );
 });
 
 test('a submit repeated twenty times makes one record', async t => {
@@ -81,22 +104,26 @@ test('a submit repeated twenty times makes one record', async t => {
 // whether that call succeeds and how the request and its proposal end.
 const RIVALS = {
   closing: {
-    call: ({ as }, { seeker, request }) => as(seeker, `PUT /requests/${request.id}`, { status: 'closed' }),
+    call: ({ as }, { seeker, request }) =>
+      as(seeker, `PUT /requests/${request.id}`, { status: 'closed' }),
     won: [false, 'matched', 'accepted'],
     lost: [true, 'closed', 'declined'],
   },
   withdrawing: {
-    call: ({ as }, { proposal }) => as(proposal.agent, `DELETE /proposals/${proposal.id}`),
+    call: ({ as }, { proposal }) =>
+      as(proposal.agent, `DELETE /proposals/${proposal.id}`),
     won: [false, 'matched', 'accepted'],
     lost: [true, 'open'],
   },
   'deleting the request': {
-    call: ({ as }, { seeker, request }) => as(seeker, `DELETE /requests/${request.id}`),
+    call: ({ as }, { seeker, request }) =>
+      as(seeker, `DELETE /requests/${request.id}`),
     won: [true],
     lost: [true],
   },
   'deleting the listing': {
-    call: ({ as }, { proposal }) => as(proposal.agent, `DELETE /listings/${proposal.listingId}`),
+    call: ({ as }, { proposal }) =>
+      as(proposal.agent, `DELETE /listings/${proposal.listingId}`),
     won: [true, 'matched', 'accepted'],
     lost: [true, 'open'],
   },

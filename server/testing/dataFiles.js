@@ -56,8 +56,20 @@ export const zipOf = (files, declared = {}) => {
       littleEndian(2, name.length, 0),
     ];
     const offset = littleEndian(4, body.length);
-    body = Buffer.concat([body, Buffer.from('PK\x03\x04'), ...fields, name, packed]);
-    return Buffer.concat([Buffer.from('PK\x01\x02\x14\0'), ...fields, Buffer.alloc(10), offset, name]);
+    body = Buffer.concat([
+      body,
+      Buffer.from('PK\x03\x04'),
+      ...fields,
+      name,
+      packed,
+    ]);
+    return Buffer.concat([
+      Buffer.from('PK\x01\x02\x14\0'),
+      ...fields,
+      Buffer.alloc(10),
+      offset,
+      name,
+    ]);
   });
   return Buffer.concat([
     body,
@@ -85,7 +97,9 @@ export const startLoadStore = async t => {
   t.after(() => db.destroy().then(remove));
   const store = { db, location, env, clock: createClock('2026-08-21') };
   const load = async (contents, options) =>
-    (await loadFiles(store, [await writeDataFile(store, contents)], options))[0];
+    (
+      await loadFiles(store, [await writeDataFile(store, contents)], options)
+    )[0];
   const all = table => db.selectFrom(table).selectAll().orderBy('id').execute();
   return { ...store, load, all };
 };
@@ -94,11 +108,15 @@ export const startLoadStore = async t => {
 export const shownData = async db => {
   const deals = await db.selectFrom('deals').selectAll().execute();
   const complexes = await db.selectFrom('complexes').selectAll().execute();
-  const withoutIds = row => JSON.stringify({ ...row, id: undefined, complexId: undefined });
+  const withoutIds = row =>
+    JSON.stringify({ ...row, id: undefined, complexId: undefined });
   return complexes
     .map(complex => [
       withoutIds(complex),
-      ...deals.filter(({ complexId }) => complexId === complex.id).map(withoutIds).sort(),
+      ...deals
+        .filter(({ complexId }) => complexId === complex.id)
+        .map(withoutIds)
+        .sort(),
     ])
     .sort();
 };

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { listing, office, pageOf, proposal, request } from '../testing/marketRecords';
+import {
+  listing,
+  office,
+  pageOf,
+  proposal,
+  request,
+} from '../testing/marketRecords';
 import { renderScreen } from '../testing/renderScreen';
 import ListingCheckScreen from './screens/ListingCheckScreen';
 import ListingFormScreen from './screens/ListingFormScreen';
@@ -20,9 +26,15 @@ const renderAsAgent = (Screen, params) =>
       'GET /listings/7': listing,
       'PUT /listings/7': listing,
       'GET /listings/reference': listing,
-      'GET /listings/check': pageOf({ ...listing, warnings: [{ kind: 'noPosition', level: 'caution' }] }),
+      'GET /listings/check': pageOf({
+        ...listing,
+        warnings: [{ kind: 'noPosition', level: 'caution' }],
+      }),
       'GET /requests': pageOf(request),
-      'GET /requests/5/listings': { ...pageOf({ ...listing, mismatches: ['rooms'] }), request },
+      'GET /requests/5/listings': {
+        ...pageOf({ ...listing, mismatches: ['rooms'] }),
+        request,
+      },
       'GET /proposals': pageOf(proposal),
       'POST /proposals': proposal,
     },
@@ -33,9 +45,11 @@ const press = async words => {
   await act(async () => fireEvent.press(target));
 };
 
-const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
-const bodyOf = (calls, wanted) => calls.find(({ route }) => route === wanted)?.body;
+const bodyOf = (calls, wanted) =>
+  calls.find(({ route }) => route === wanted)?.body;
 
 test.each([
   ['Listings that seekers can see: 1', MyOfficePane],
@@ -58,7 +72,11 @@ test('a sale price is not carried over as a rent', async () => {
   expect(bodyOf(calls, 'PUT /listings/7')).toBeUndefined();
   await type('Rent per month', '120만');
   await press('Save');
-  expect(bodyOf(calls, 'PUT /listings/7')).toMatchObject({ dealType: 'monthly', depositKrw: 50_000_000, priceKrw: 1_200_000 });
+  expect(bodyOf(calls, 'PUT /listings/7')).toMatchObject({
+    dealType: 'monthly',
+    depositKrw: 50_000_000,
+    priceKrw: 1_200_000,
+  });
 });
 
 test("a proposal's message survives choosing the listing again", async () => {
@@ -68,5 +86,9 @@ test("a proposal's message survives choosing the listing again", async () => {
   await press('Choose another');
   await press('한빛마을');
   await press('Send proposal');
-  expect(bodyOf(calls, 'POST /proposals')).toEqual({ requestId: 5, listingId: 7, message: 'Faces south' });
+  expect(bodyOf(calls, 'POST /proposals')).toEqual({
+    requestId: 5,
+    listingId: 7,
+    message: 'Faces south',
+  });
 });

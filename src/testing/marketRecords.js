@@ -44,4 +44,12 @@ export const request = {
   closesOn: '2026-09-20',
 };
 
-export const proposal = { id: 9, status: 'sent', message: '남향입니다', available: true, office, listing, request };
+export const proposal = {
+  id: 9,
+  status: 'sent',
+  message: '남향입니다',
+  available: true,
+  office,
+  listing,
+  request,
+};

@@ -1,7 +1,13 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { DIRECTIONS, LISTING_AD_ITEMS } from '../../../domain/listing';
-import { ChoiceField, Fold, MoneyField, NumberField, TextField } from '../../components';
+import {
+  ChoiceField,
+  Fold,
+  MoneyField,
+  NumberField,
+  TextField,
+} from '../../components';
 
 const FEE_STEPS_KRW = [100_000, 10_000];
 
@@ -27,7 +33,10 @@ const AdItemFields = ({ startOpen }) => {
       <ChoiceField
         optional
         {...item('direction')}
-        options={DIRECTIONS.map(value => ({ value, label: t(`agent.directions.${value}`) }))}
+        options={DIRECTIONS.map(value => ({
+          value,
+          label: t(`agent.directions.${value}`),
+        }))}
       />
       <TextField {...item('approvalDate')} {...date} />
       <TextField {...item('moveInDate')} {...date} />

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { officeApplicationForm } from '../../../domain/office';
-import { Body, Form, Note, NumberField, SubmitButton, TextField } from '../../components';
+import {
+  Body,
+  Form,
+  Note,
+  NumberField,
+  SubmitButton,
+  TextField,
+} from '../../components';
 import { useDiscardGuard, useForm } from '../../hooks';
 import { notify } from '../../stores/overlays';
 import { formValues } from '../formValues';
@@ -15,12 +22,18 @@ const ApplicationForm = ({ earlier }) => {
   const navigation = useNavigation();
   const form = useForm({
     schema: officeApplicationForm,
-    initialValues: formValues(officeApplicationForm, earlier ?? { dongCodes: [] }),
+    initialValues: formValues(
+      officeApplicationForm,
+      earlier ?? { dongCodes: [] },
+    ),
     saves: true,
     onSubmit: async values => {
       await applyForOffice(values);
       notify(t('agent.office.applied'));
-      navigation.popTo('Tabs', { screen: 'Agents', params: { pane: 'office' } });
+      navigation.popTo('Tabs', {
+        screen: 'Agents',
+        params: { pane: 'office' },
+      });
     },
   });
   useDiscardGuard(form);
@@ -28,7 +41,11 @@ const ApplicationForm = ({ earlier }) => {
   return (
     <Form form={form}>
       <Body footer={<SubmitButton title={t('agent.office.apply')} />}>
-        {earlier?.state === 'rejected' ? <OfficeCard office={earlier} /> : <Note>{t('agent.office.intro')}</Note>}
+        {earlier?.state === 'rejected' ? (
+          <OfficeCard office={earlier} />
+        ) : (
+          <Note>{t('agent.office.intro')}</Note>
+        )}
         <TextField name="name" label={t('agent.office.name')} />
         <TextField
           name="registrationNo"

@@ -15,7 +15,9 @@ const Deviations = ({ figures: { averageKrw, discountPct, estimate } }) => {
     const side = underPct > 0 ? 'below' : 'above';
     return {
       label,
-      value: Number(pct) ? t(`agent.deviation.${side}`, { pct }) : t('agent.deviation.level'),
+      value: Number(pct)
+        ? t(`agent.deviation.${side}`, { pct })
+        : t('agent.deviation.level'),
       caption: format.won(referenceKrw),
     };
   };
@@ -24,7 +26,11 @@ const Deviations = ({ figures: { averageKrw, discountPct, estimate } }) => {
     <FigureTiles
       figures={[
         against(t('agent.deviation.average'), averageKrw, discountPct),
-        against(t('agent.deviation.estimate'), estimate?.priceKrw, estimate?.underPct),
+        against(
+          t('agent.deviation.estimate'),
+          estimate?.priceKrw,
+          estimate?.underPct,
+        ),
       ]}
     />
   );

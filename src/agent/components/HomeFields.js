@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText, AreaField, Button, Card, ChoiceChips, Field, NumberField, Row, useFormField,
+  AppText,
+  AreaField,
+  Button,
+  Card,
+  ChoiceChips,
+  Field,
+  NumberField,
+  Row,
+  useFormField,
 } from '../../components';
 import ComplexSearch from '../../components/ComplexSearch';
 import { useApiQuery, useFormat } from '../../hooks';
@@ -12,7 +20,9 @@ import { fetchKnownAreas } from '../services/listings';
 const ComplexField = ({ listing }) => {
   const { t } = useTranslation();
   const { error, setValue } = useFormField('complexId');
-  const [complex, setComplex] = useState(listing && { ...listing, name: listing.complexName });
+  const [complex, setComplex] = useState(
+    listing && { ...listing, name: listing.complexName },
+  );
   const pick = picked => {
     setComplex(picked);
     setValue(picked?.id ?? '');
@@ -30,7 +40,12 @@ const ComplexField = ({ listing }) => {
               </AppText>
             </View>
             {!listing && (
-              <Button compact variant="secondary" title={t('agent.form.changeComplex')} onPress={() => pick(null)} />
+              <Button
+                compact
+                variant="secondary"
+                title={t('agent.form.changeComplex')}
+                onPress={() => pick(null)}
+              />
             )}
           </Row>
         </Card>
@@ -46,14 +61,21 @@ const KnownAreas = ({ complexId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { value, setValue } = useFormField('areaM2');
-  const { data } = useApiQuery(['knownAreas', complexId], call => fetchKnownAreas(complexId, call), {
-    meta: { persist: false },
-  });
+  const { data } = useApiQuery(
+    ['knownAreas', complexId],
+    call => fetchKnownAreas(complexId, call),
+    {
+      meta: { persist: false },
+    },
+  );
   return (
     data?.items.length > 0 && (
       <ChoiceChips
         label={t('agent.form.knownAreas')}
-        options={data.items.map(({ areaM2 }) => ({ value: areaM2, label: format.m2(areaM2) }))}
+        options={data.items.map(({ areaM2 }) => ({
+          value: areaM2,
+          label: format.m2(areaM2),
+        }))}
         value={value}
         onChange={setValue}
       />
@@ -71,8 +93,18 @@ const HomeFields = ({ listing }) => {
       <AreaField name="areaM2" label={t('agent.form.area')} />
       {Boolean(complexId) && <KnownAreas complexId={complexId} />}
       <Row gap="md" style={styles.pair}>
-        <NumberField signed name="floor" label={t('agent.form.floor')} hint={t('agent.form.floorHint')} style={styles.fill} />
-        <NumberField name="rooms" label={t('agent.form.rooms')} style={styles.fill} />
+        <NumberField
+          signed
+          name="floor"
+          label={t('agent.form.floor')}
+          hint={t('agent.form.floorHint')}
+          style={styles.fill}
+        />
+        <NumberField
+          name="rooms"
+          label={t('agent.form.rooms')}
+          style={styles.fill}
+        />
       </Row>
     </>
   );

@@ -5,7 +5,11 @@ import { useFormat, useSave } from '../../hooks';
 import { deleteListing, editListing } from '../services/listings';
 
 const SHEET_HEIGHT = 340;
-const ICONS = { reserved: 'bookmark', closed: 'checkmark-done', deleted: 'trash' };
+const ICONS = {
+  reserved: 'bookmark',
+  closed: 'checkmark-done',
+  deleted: 'trash',
+};
 
 // None of these can be undone, so each asks first.
 const Action = ({ outcome, change, onDone }) => {
@@ -37,15 +41,30 @@ const Action = ({ outcome, change, onDone }) => {
 const ListingActionsSheet = ({ listing, onClose }) => {
   const format = useFormat();
   const laterStatuses = ['reserved', 'closed'].filter(
-    status => status !== listing.status && statusMayBecome(listing.status, status),
+    status =>
+      status !== listing.status && statusMayBecome(listing.status, status),
   );
   return (
-    <Sheet visible title={`${listing.complexName} ${format.m2(listing.areaM2)}`} height={SHEET_HEIGHT} onClose={onClose}>
+    <Sheet
+      visible
+      title={`${listing.complexName} ${format.m2(listing.areaM2)}`}
+      height={SHEET_HEIGHT}
+      onClose={onClose}
+    >
       <Body>
         {laterStatuses.map(status => (
-          <Action key={status} outcome={status} change={() => editListing(listing.id, { status })} onDone={onClose} />
+          <Action
+            key={status}
+            outcome={status}
+            change={() => editListing(listing.id, { status })}
+            onDone={onClose}
+          />
         ))}
-        <Action outcome="deleted" change={() => deleteListing(listing.id)} onDone={onClose} />
+        <Action
+          outcome="deleted"
+          change={() => deleteListing(listing.id)}
+          onDone={onClose}
+        />
       </Body>
     </Sheet>
   );

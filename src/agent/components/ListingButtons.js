@@ -29,10 +29,16 @@ const ListingButtons = ({ listing, onMore }) => {
         compact
         variant="neutral"
         title={t('agent.listings.edit')}
-        onPress={() => navigation.navigate('ListingForm', { listingId: listing.id })}
+        onPress={() =>
+          navigation.navigate('ListingForm', { listingId: listing.id })
+        }
         style={styles.button}
       />
-      <IconButton icon="ellipsis-horizontal" label={t('agent.listings.more')} onPress={() => onMore(listing)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('agent.listings.more')}
+        onPress={() => onMore(listing)}
+      />
     </Row>
   );
 };

@@ -18,7 +18,10 @@ const ManagedListings = ({ Details, emptyTitle, ...props }) => {
           <EmptyState
             icon="home-outline"
             title={emptyTitle}
-            action={{ title: t('agent.form.new'), onPress: () => navigation.navigate('ListingForm') }}
+            action={{
+              title: t('agent.form.new'),
+              onPress: () => navigation.navigate('ListingForm'),
+            }}
           />
         }
         renderItem={({ item }) => (
@@ -29,7 +32,9 @@ const ManagedListings = ({ Details, emptyTitle, ...props }) => {
         )}
         {...props}
       />
-      {chosen && <ListingActionsSheet listing={chosen} onClose={() => setChosen(null)} />}
+      {chosen && (
+        <ListingActionsSheet listing={chosen} onClose={() => setChosen(null)} />
+      )}
     </>
   );
 };

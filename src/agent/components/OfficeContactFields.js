@@ -15,12 +15,25 @@ const OfficeContactFields = ({ office }) => {
         keyboardType="phone-pad"
         autoComplete="tel"
       />
-      <DongsField name="dongCodes" label={t('agent.office.dongs')} hint={t('agent.office.dongsHint')} />
+      <DongsField
+        name="dongCodes"
+        label={t('agent.office.dongs')}
+        hint={t('agent.office.dongsHint')}
+      />
       {OFFICE_AD_ITEMS.map(name =>
         office?.[name] ? (
-          <ValueRow key={name} label={t(`agent.adItems.${name}`)} value={office[name]} />
+          <ValueRow
+            key={name}
+            label={t(`agent.adItems.${name}`)}
+            value={office[name]}
+          />
         ) : (
-          <TextField key={name} name={name} label={t(`agent.adItems.${name}`)} hint={t('agent.office.adItemHint')} />
+          <TextField
+            key={name}
+            name={name}
+            label={t(`agent.adItems.${name}`)}
+            hint={t('agent.office.adItemHint')}
+          />
         ),
       )}
     </>

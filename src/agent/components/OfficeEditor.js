@@ -14,7 +14,10 @@ const OfficeEditor = ({ office, onRemove }) => {
   const navigation = useNavigation();
   const form = useForm({
     schema: officeEditForm,
-    initialValues: formValues(officeEditForm, { phone: office.phone, dongCodes: office.dongCodes }),
+    initialValues: formValues(officeEditForm, {
+      phone: office.phone,
+      dongCodes: office.dongCodes,
+    }),
     // The first answer may come from the device's cache.
     enableReinitialize: true,
     saves: true,

@@ -5,7 +5,9 @@ import { SUSPICIOUS_PCT } from '../../../domain/discount';
 import { listingForm } from '../../../domain/listing';
 import { MoneyField, Note, QueryState } from '../../components';
 import { useApiQuery, useDebounced } from '../../hooks';
-import DealTypeField, { RENT_STEPS_KRW } from '../../screens/requests/DealTypeField';
+import DealTypeField, {
+  RENT_STEPS_KRW,
+} from '../../screens/requests/DealTypeField';
 import { fetchReference } from '../services/listings';
 import Deviations from './Deviations';
 
@@ -18,11 +20,15 @@ const TypedDeviations = () => {
       .map(name => [name, values[name]]),
   );
   const enabled = Boolean(typed.complexId && typed.areaM2 && typed.priceKrw);
-  const query = useApiQuery(['listingReference', typed], call => fetchReference(typed, call), {
-    enabled,
-    placeholderData: keepPreviousData,
-    meta: { persist: false },
-  });
+  const query = useApiQuery(
+    ['listingReference', typed],
+    call => fetchReference(typed, call),
+    {
+      enabled,
+      placeholderData: keepPreviousData,
+      meta: { persist: false },
+    },
+  );
 
   return (
     enabled && (
@@ -30,7 +36,11 @@ const TypedDeviations = () => {
         {figures => (
           <>
             <Deviations figures={figures} />
-            {figures.checkPrice && <Note tone="caution">{t('agent.form.unitSlip', { pct: SUSPICIOUS_PCT })}</Note>}
+            {figures.checkPrice && (
+              <Note tone="caution">
+                {t('agent.form.unitSlip', { pct: SUSPICIOUS_PCT })}
+              </Note>
+            )}
           </>
         )}
       </QueryState>
@@ -46,12 +56,15 @@ const PriceFields = () => {
 
   // A sale price carried over would be posted as a month's rent.
   const changeDealType = next =>
-    next !== dealType && setValues({ ...values, dealType: next, priceKrw: '', depositKrw: '' });
+    next !== dealType &&
+    setValues({ ...values, dealType: next, priceKrw: '', depositKrw: '' });
 
   return (
     <>
       <DealTypeField onChange={changeDealType} />
-      {monthly && <MoneyField name="depositKrw" label={t('agent.form.deposit')} />}
+      {monthly && (
+        <MoneyField name="depositKrw" label={t('agent.form.deposit')} />
+      )}
       <MoneyField
         name="priceKrw"
         label={t(`agent.form.price.${dealType}`)}

@@ -27,7 +27,9 @@ export const useListingForm = listing => {
         throw error;
       }
       const meant = await askToConfirm({
-        title: t('agent.form.confirm.title', { price: format.exactWon(values.priceKrw) }),
+        title: t('agent.form.confirm.title', {
+          price: format.exactWon(values.priceKrw),
+        }),
         message: t('agent.form.confirm.message', {
           average: format.won(error.details.averageKrw),
           pct: SUSPICIOUS_PCT,

@@ -3,5 +3,7 @@ import { fetchOwnOffice } from '../services/office';
 
 export const useOwnOffice = () => {
   const officeId = useUser()?.officeId;
-  return useApiQuery(['ownOffice', officeId], fetchOwnOffice, { enabled: Boolean(officeId) });
+  return useApiQuery(['ownOffice', officeId], fetchOwnOffice, {
+    enabled: Boolean(officeId),
+  });
 };

@@ -16,8 +16,12 @@ const Findings = ({ listing }) => {
   return (
     <>
       {listing.dealType === 'sale' && <Deviations figures={listing} />}
-      {warnings.map(warning => <WarningNote key={warning.kind} warning={warning} />)}
-      {warnings.length === 0 && <Note tone="safe" title={t('agent.check.fine')} />}
+      {warnings.map(warning => (
+        <WarningNote key={warning.kind} warning={warning} />
+      ))}
+      {warnings.length === 0 && (
+        <Note tone="safe" title={t('agent.check.fine')} />
+      )}
     </>
   );
 };

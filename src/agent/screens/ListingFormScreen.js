@@ -7,7 +7,7 @@ import {
   SubmitButton,
 } from '../../components';
 import { useApiQuery } from '../../hooks';
-import { fetchListing } from '../services/listings';
+import { fetchListing } from '../../services/listings';
 import AdItemFields from '../components/AdItemFields';
 import AgentScreen from '../components/AgentScreen';
 import HomeFields from '../components/HomeFields';

@@ -20,14 +20,18 @@ const Visibility = ({ listing }) => {
     <WarningNote warning={warning} />
   ) : (
     <AppText variant="small" color="muted">
-      {t('agent.listings.shownUntil', { date: format.date(lastShownDate(listing)) })}
+      {t('agent.listings.shownUntil', {
+        date: format.date(lastShownDate(listing)),
+      })}
     </AppText>
   );
 };
 
 const Listings = ({ status, onStatusChange }) => {
   const { t } = useTranslation();
-  const query = usePagedQuery(['ownListings', status], call => fetchOwnListings(status, call));
+  const query = usePagedQuery(['ownListings', status], call =>
+    fetchOwnListings(status, call),
+  );
   return (
     <ManagedListings
       query={query}
@@ -36,7 +40,10 @@ const Listings = ({ status, onStatusChange }) => {
       header={
         <Segments
           label={t('agent.listings.title')}
-          options={LISTING_STATUSES.map(value => ({ value, label: t(`agent.listings.status.${value}`) }))}
+          options={LISTING_STATUSES.map(value => ({
+            value,
+            label: t(`agent.listings.status.${value}`),
+          }))}
           value={status}
           onChange={onStatusChange}
         />
@@ -50,9 +57,18 @@ const MyListingsScreen = ({ navigation, route }) => {
   return (
     <AgentScreen
       title={t('agent.listings.title')}
-      action={<IconButton icon="add" label={t('agent.listings.add')} onPress={() => navigation.navigate('ListingForm')} />}
+      action={
+        <IconButton
+          icon="add"
+          label={t('agent.listings.add')}
+          onPress={() => navigation.navigate('ListingForm')}
+        />
+      }
     >
-      <Listings status={route.params?.status ?? 'active'} onStatusChange={status => navigation.setParams({ status })} />
+      <Listings
+        status={route.params?.status ?? 'active'}
+        onStatusChange={status => navigation.setParams({ status })}
+      />
     </AgentScreen>
   );
 };

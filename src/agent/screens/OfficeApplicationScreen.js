@@ -20,7 +20,11 @@ const OfficeApplicationScreen = () => {
   };
 
   return (
-    <Screen title={hasOffice ? t('agent.office.title') : t('account.officeApplication')}>
+    <Screen
+      title={
+        hasOffice ? t('agent.office.title') : t('account.officeApplication')
+      }
+    >
       {hasOffice ? (
         <QueryState query={query}>
           {office =>

@@ -17,7 +17,10 @@ const OpenRequests = () => {
         <EmptyState
           icon="mail-open-outline"
           title={t('agent.requests.none')}
-          action={{ title: t('agent.requests.changeDongs'), onPress: () => navigation.navigate('OfficeApplication') }}
+          action={{
+            title: t('agent.requests.changeDongs'),
+            onPress: () => navigation.navigate('OfficeApplication'),
+          }}
         />
       }
       renderItem={({ item }) => (
@@ -30,7 +33,9 @@ const OpenRequests = () => {
               compact
               variant="secondary"
               title={t('agent.propose.title')}
-              onPress={() => navigation.navigate('ProposalForm', { requestId: item.id })}
+              onPress={() =>
+                navigation.navigate('ProposalForm', { requestId: item.id })
+              }
             />
           )}
         </Card>

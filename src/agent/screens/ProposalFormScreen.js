@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH, proposalForm } from '../../../domain/request';
 import {
-  Body, Button, Card, EmptyState, Form, PagedList, Row, Section, SubmitButton, Tag, TextField,
+  Body,
+  Button,
+  Card,
+  EmptyState,
+  Form,
+  PagedList,
+  Row,
+  Section,
+  SubmitButton,
+  Tag,
+  TextField,
 } from '../../components';
 import ListingRow from '../../components/ListingRow';
 import { useDiscardGuard, useForm, usePagedQuery } from '../../hooks';
@@ -16,9 +26,15 @@ const Candidate = ({ listing, onPress }) => {
   return (
     <ListingRow listing={listing} onPress={onPress}>
       <Row gap="xs" wrap>
-        {listing.mismatches.length === 0 && <Tag tone="safe" title={t('agent.propose.matches')} />}
+        {listing.mismatches.length === 0 && (
+          <Tag tone="safe" title={t('agent.propose.matches')} />
+        )}
         {listing.mismatches.map(name => (
-          <Tag key={name} tone="caution" title={t(`agent.propose.misses.${name}`)} />
+          <Tag
+            key={name}
+            tone="caution"
+            title={t(`agent.propose.misses.${name}`)}
+          />
         ))}
       </Row>
     </ListingRow>
@@ -29,7 +45,9 @@ const Candidate = ({ listing, onPress }) => {
 const ProposalSteps = ({ requestId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePagedQuery(['candidates', requestId], call => fetchCandidates(requestId, call));
+  const query = usePagedQuery(['candidates', requestId], call =>
+    fetchCandidates(requestId, call),
+  );
   const form = useForm({
     schema: proposalForm,
     initialValues: { requestId, listingId: '', message: '' },
@@ -55,7 +73,14 @@ const ProposalSteps = ({ requestId }) => {
       <Body footer={<SubmitButton title={t('agent.propose.send')} />}>
         <Section
           title={t('agent.propose.listing')}
-          action={<Button compact variant="text" title={t('agent.propose.change')} onPress={() => choose('')} />}
+          action={
+            <Button
+              compact
+              variant="text"
+              title={t('agent.propose.change')}
+              onPress={() => choose('')}
+            />
+          }
         >
           <Candidate listing={chosen} />
         </Section>
@@ -63,7 +88,10 @@ const ProposalSteps = ({ requestId }) => {
           multiline
           name="message"
           label={t('agent.propose.message')}
-          hint={t('agent.propose.messageHint', { typed: form.values.message.length, max: MAX_NOTE_LENGTH })}
+          hint={t('agent.propose.messageHint', {
+            typed: form.values.message.length,
+            max: MAX_NOTE_LENGTH,
+          })}
         />
         {request}
       </Body>
@@ -74,11 +102,24 @@ const ProposalSteps = ({ requestId }) => {
       header={
         <>
           {request}
-          {query.items.length > 0 && <Section title={t('agent.propose.choose')} caption={t('agent.propose.order')} />}
+          {query.items.length > 0 && (
+            <Section
+              title={t('agent.propose.choose')}
+              caption={t('agent.propose.order')}
+            />
+          )}
         </>
       }
-      empty={<EmptyState icon="home-outline" title={t('agent.listings.none.active')} message={t('agent.propose.postFirst')} />}
-      renderItem={({ item }) => <Candidate listing={item} onPress={() => choose(item.id)} />}
+      empty={
+        <EmptyState
+          icon="home-outline"
+          title={t('agent.listings.none.active')}
+          message={t('agent.propose.postFirst')}
+        />
+      }
+      renderItem={({ item }) => (
+        <Candidate listing={item} onPress={() => choose(item.id)} />
+      )}
     />
   );
 };

@@ -20,10 +20,20 @@ const SentProposal = ({ proposal }) => {
   });
   return (
     <ProposalCard proposal={proposal}>
-      <AppText variant="small" color="muted">{t('agent.sent.request', { dongs, kind, budget })}</AppText>
-      {proposal.status === 'accepted' && <Note tone="safe">{t('agent.sent.accepted')}</Note>}
+      <AppText variant="small" color="muted">
+        {t('agent.sent.request', { dongs, kind, budget })}
+      </AppText>
+      {proposal.status === 'accepted' && (
+        <Note tone="safe">{t('agent.sent.accepted')}</Note>
+      )}
       {proposal.status === 'sent' && (
-        <Button compact variant="neutral" title={t('agent.sent.withdraw')} disabled={withdrawal.disabled} onPress={withdrawal.save} />
+        <Button
+          compact
+          variant="neutral"
+          title={t('agent.sent.withdraw')}
+          disabled={withdrawal.disabled}
+          onPress={withdrawal.save}
+        />
       )}
     </ProposalCard>
   );
@@ -40,7 +50,10 @@ const SentProposals = () => {
         <EmptyState
           icon="paper-plane-outline"
           title={t('agent.sent.none')}
-          action={{ title: t('agent.requests.title'), onPress: () => navigation.navigate('OpenRequests') }}
+          action={{
+            title: t('agent.requests.title'),
+            onPress: () => navigation.navigate('OpenRequests'),
+          }}
         />
       }
       renderItem={({ item }) => <SentProposal proposal={item} />}

@@ -3,9 +3,6 @@ import { api } from '../../services/api';
 export const fetchOwnListings = (status, { cursor, signal }) =>
   api.get('/listings', { params: { status, cursor }, signal });
 
-export const fetchListing = (id, { signal }) =>
-  api.get(`/listings/${id}`, { signal });
-
 export const fetchListingCheck = ({ cursor, signal }) =>
   api.get('/listings/check', { params: { cursor }, signal });
 

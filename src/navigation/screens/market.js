@@ -10,12 +10,47 @@ import RequestProposalsScreen from '../../screens/requests/RequestProposalsScree
 
 export default [
   { name: 'RequestForm', component: RequestFormScreen, path: 'requests/new' },
-  { name: 'RequestProposals', component: RequestProposalsScreen, path: 'requests/:requestId/proposals', parse: { requestId: Number } },
-  { name: 'OfficeApplication', component: OfficeApplicationScreen, path: 'my-office/application' },
-  { name: 'MyListings', component: MyListingsScreen, path: 'my-office/listings' },
-  { name: 'ListingForm', component: ListingFormScreen, path: 'my-office/listing/:listingId?', parse: { listingId: Number } },
-  { name: 'ListingCheck', component: ListingCheckScreen, path: 'my-office/check' },
-  { name: 'OpenRequests', component: OpenRequestsScreen, path: 'my-office/requests' },
-  { name: 'ProposalForm', component: ProposalFormScreen, path: 'my-office/requests/:requestId', parse: { requestId: Number } },
-  { name: 'SentProposals', component: SentProposalsScreen, path: 'my-office/proposals' },
+  {
+    name: 'RequestProposals',
+    component: RequestProposalsScreen,
+    path: 'requests/:requestId/proposals',
+    parse: { requestId: Number },
+  },
+  {
+    name: 'OfficeApplication',
+    component: OfficeApplicationScreen,
+    path: 'my-office/application',
+  },
+  {
+    name: 'MyListings',
+    component: MyListingsScreen,
+    path: 'my-office/listings',
+  },
+  {
+    name: 'ListingForm',
+    component: ListingFormScreen,
+    path: 'my-office/listing/:listingId?',
+    parse: { listingId: Number },
+  },
+  {
+    name: 'ListingCheck',
+    component: ListingCheckScreen,
+    path: 'my-office/check',
+  },
+  {
+    name: 'OpenRequests',
+    component: OpenRequestsScreen,
+    path: 'my-office/requests',
+  },
+  {
+    name: 'ProposalForm',
+    component: ProposalFormScreen,
+    path: 'my-office/requests/:requestId',
+    parse: { requestId: Number },
+  },
+  {
+    name: 'SentProposals',
+    component: SentProposalsScreen,
+    path: 'my-office/proposals',
+  },
 ];

@@ -11,7 +11,10 @@ const DealTypeField = props => {
     <ChoiceField
       name="dealType"
       label={t('requests.form.dealType')}
-      options={DEAL_TYPES.map(value => ({ value, label: t(`common.dealType.${value}`) }))}
+      options={DEAL_TYPES.map(value => ({
+        value,
+        label: t(`common.dealType.${value}`),
+      }))}
       {...props}
     />
   );

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_OPEN_REQUESTS } from '../../../domain/request';
-import { Button, EmptyState, Note, PagedList, SignInGate } from '../../components';
+import {
+  Button,
+  EmptyState,
+  Note,
+  PagedList,
+  SignInGate,
+} from '../../components';
 import { usePagedQuery } from '../../hooks';
 import { fetchOwnRequests } from '../../services/requests';
 import OwnRequest from './OwnRequest';
@@ -11,12 +17,18 @@ const OwnRequests = () => {
   const navigation = useNavigation();
   const query = usePagedQuery(['ownRequests'], fetchOwnRequests);
   const open = query.items.filter(({ status }) => status === 'open');
-  const ask = { icon: 'add', title: t('requests.new'), onPress: () => navigation.navigate('RequestForm') };
+  const ask = {
+    icon: 'add',
+    title: t('requests.new'),
+    onPress: () => navigation.navigate('RequestForm'),
+  };
   const header =
     open.length < MAX_OPEN_REQUESTS ? (
       <Button compact variant="secondary" {...ask} />
     ) : (
-      <Note>{t('requests.errors.request_limit', { limit: MAX_OPEN_REQUESTS })}</Note>
+      <Note>
+        {t('requests.errors.request_limit', { limit: MAX_OPEN_REQUESTS })}
+      </Note>
     );
 
   return (

@@ -33,19 +33,31 @@ const OwnRequest = ({ request }) => {
       <Card>
         <RequestSummary request={request} />
         <Row spread wrap>
-          <AppText variant="strong">{t('requests.proposalCount', { count: proposalCount })}</AppText>
-          <Button compact variant="neutral" title={t(`requests.end.${ending}.action`)} disabled={end.disabled} onPress={end.save} />
+          <AppText variant="strong">
+            {t('requests.proposalCount', { count: proposalCount })}
+          </AppText>
+          <Button
+            compact
+            variant="neutral"
+            title={t(`requests.end.${ending}.action`)}
+            disabled={end.disabled}
+            onPress={end.save}
+          />
         </Row>
       </Card>
       {proposalCount > 0 && (
         <View style={[styles.stack, styles.thread]}>
-          {shown.map(proposal => <ReceivedProposal key={proposal.id} proposal={proposal} />)}
+          {shown.map(proposal => (
+            <ReceivedProposal key={proposal.id} proposal={proposal} />
+          ))}
           {proposalCount > shown.length && (
             <Button
               compact
               variant="secondary"
               title={t('requests.allProposals')}
-              onPress={() => navigation.navigate('RequestProposals', { requestId: id })}
+              onPress={() =>
+                navigation.navigate('RequestProposals', { requestId: id })
+              }
             />
           )}
         </View>
@@ -56,7 +68,12 @@ const OwnRequest = ({ request }) => {
 
 const useStyles = themedStyles(colors => ({
   stack: { gap: space.sm },
-  thread: { marginBottom: space.md, paddingLeft: space.sm, borderLeftWidth: 2, borderLeftColor: colors.glow },
+  thread: {
+    marginBottom: space.md,
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.glow,
+  },
 }));
 
 export default OwnRequest;

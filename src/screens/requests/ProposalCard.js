@@ -14,15 +14,28 @@ const ProposalCard = ({ proposal, children }) => {
   const details = (
     <>
       <Row spread wrap>
-        <Tag tone={STATUS_TONES[status]} title={t(`requests.proposal.status.${status}`)} />
-        <AppText variant="small" color="muted">{format.date(proposal.createdAt)}</AppText>
+        <Tag
+          tone={STATUS_TONES[status]}
+          title={t(`requests.proposal.status.${status}`)}
+        />
+        <AppText variant="small" color="muted">
+          {format.date(proposal.createdAt)}
+        </AppText>
       </Row>
-      {!proposal.available && <AppText color="soft">{t('requests.errors.listing_unavailable')}</AppText>}
+      {!proposal.available && (
+        <AppText color="soft">
+          {t('requests.errors.listing_unavailable')}
+        </AppText>
+      )}
       <Remark text={proposal.message} />
       {children}
     </>
   );
-  return listing ? <ListingRow listing={listing}>{details}</ListingRow> : <Card>{details}</Card>;
+  return listing ? (
+    <ListingRow listing={listing}>{details}</ListingRow>
+  ) : (
+    <Card>{details}</Card>
+  );
 };
 
 export default ProposalCard;

@@ -10,14 +10,27 @@ import ProposalCard from './ProposalCard';
 const Answer = ({ proposal, status, variant }) => {
   const { t } = useTranslation();
   const title = t(`requests.answer.${status}.action`);
-  const { save, saving, disabled } = useSave(() => answerProposal(proposal.id, status), {
-    confirm: {
-      title: t(`requests.answer.${status}.question`),
-      message: t(`requests.answer.${status}.message`),
-      confirmLabel: title,
+  const { save, saving, disabled } = useSave(
+    () => answerProposal(proposal.id, status),
+    {
+      confirm: {
+        title: t(`requests.answer.${status}.question`),
+        message: t(`requests.answer.${status}.message`),
+        confirmLabel: title,
+      },
     },
-  });
-  return <Button compact variant={variant} title={title} busy={saving} disabled={disabled} onPress={save} style={styles.answer} />;
+  );
+  return (
+    <Button
+      compact
+      variant={variant}
+      title={title}
+      busy={saving}
+      disabled={disabled}
+      onPress={save}
+      style={styles.answer}
+    />
+  );
 };
 
 const ReceivedProposal = ({ proposal }) => {
@@ -35,16 +48,26 @@ const ReceivedProposal = ({ proposal }) => {
           onPress={() => navigation.navigate('Office', { officeId: office.id })}
         />
       ) : (
-        <Note tone="danger" title={office.name}>{t('requests.proposal.revoked')}</Note>
+        <Note tone="danger" title={office.name}>
+          {t('requests.proposal.revoked')}
+        </Note>
       )}
       {status === 'sent' && (
         <Row>
           <Answer proposal={proposal} status="declined" variant="neutral" />
-          {proposal.available && <Answer proposal={proposal} status="accepted" variant="primary" />}
+          {proposal.available && (
+            <Answer proposal={proposal} status="accepted" variant="primary" />
+          )}
         </Row>
       )}
       {status === 'accepted' && office.verified && (
-        <Button compact variant="call" icon="call" title={t('requests.proposal.contact')} onPress={() => dial(office.phone)} />
+        <Button
+          compact
+          variant="call"
+          icon="call"
+          title={t('requests.proposal.contact')}
+          onPress={() => dial(office.phone)}
+        />
       )}
     </ProposalCard>
   );

@@ -15,7 +15,11 @@ const Remark = ({ text }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  remark: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.well },
+  remark: {
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+  },
 }));
 
 export default Remark;

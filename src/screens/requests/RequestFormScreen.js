@@ -1,9 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { PROPERTY_TYPES } from '../../../domain/fields';
 import { MAX_ROOMS } from '../../../domain/listing';
-import { MAX_NOTE_LENGTH, REQUEST_DAYS, requestForm } from '../../../domain/request';
 import {
-  AreaField, Body, ChoiceField, Form, MoneyField, Note, Screen, StepperField, SubmitButton, TextField,
+  MAX_NOTE_LENGTH,
+  REQUEST_DAYS,
+  requestForm,
+} from '../../../domain/request';
+import {
+  AreaField,
+  Body,
+  ChoiceField,
+  Form,
+  MoneyField,
+  Note,
+  Screen,
+  StepperField,
+  SubmitButton,
+  TextField,
 } from '../../components';
 import { DongsField } from '../../components/region';
 import { useDiscardGuard, useForm } from '../../hooks';
@@ -32,12 +45,18 @@ const RequestFormScreen = ({ navigation }) => {
     onSubmit: async values => {
       await createRequest(values);
       notify(t('requests.form.sent'));
-      navigation.popTo('Tabs', { screen: 'Agents', params: { pane: 'requests' } });
+      navigation.popTo('Tabs', {
+        screen: 'Agents',
+        params: { pane: 'requests' },
+      });
     },
   });
   useDiscardGuard(form);
   const { dealType, memo } = form.values;
-  const budget = dealType === 'monthly' && { steps: RENT_STEPS_KRW, hint: t('requests.form.rentHint') };
+  const budget = dealType === 'monthly' && {
+    steps: RENT_STEPS_KRW,
+    hint: t('requests.form.rentHint'),
+  };
 
   return (
     <Screen title={t('requests.new')}>
@@ -47,11 +66,22 @@ const RequestFormScreen = ({ navigation }) => {
           <ChoiceField
             name="type"
             label={t('requests.form.type')}
-            options={PROPERTY_TYPES.map(value => ({ value, label: t(`common.propertyType.${value}`) }))}
+            options={PROPERTY_TYPES.map(value => ({
+              value,
+              label: t(`common.propertyType.${value}`),
+            }))}
           />
           <DealTypeField />
-          <MoneyField name="budgetMin" label={t('requests.form.budgetMin')} {...budget} />
-          <MoneyField name="budgetMax" label={t('requests.form.budgetMax')} {...budget} />
+          <MoneyField
+            name="budgetMin"
+            label={t('requests.form.budgetMin')}
+            {...budget}
+          />
+          <MoneyField
+            name="budgetMax"
+            label={t('requests.form.budgetMax')}
+            {...budget}
+          />
           <AreaField name="areaMin" label={t('requests.form.areaMin')} />
           <AreaField name="areaMax" label={t('requests.form.areaMax')} />
           <StepperField

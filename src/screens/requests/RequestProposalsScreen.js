@@ -6,11 +6,18 @@ import ReceivedProposal from './ReceivedProposal';
 
 const Proposals = ({ requestId }) => {
   const { t } = useTranslation();
-  const query = usePagedQuery(['proposals', requestId], call => fetchProposals(requestId, call));
+  const query = usePagedQuery(['proposals', requestId], call =>
+    fetchProposals(requestId, call),
+  );
   return (
     <PagedList
       query={query}
-      empty={<EmptyState icon="chatbubbles-outline" title={t('requests.proposalCount', { count: 0 })} />}
+      empty={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('requests.proposalCount', { count: 0 })}
+        />
+      }
       renderItem={({ item }) => <ReceivedProposal proposal={item} />}
     />
   );

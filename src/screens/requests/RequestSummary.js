@@ -16,7 +16,10 @@ const RequestSummary = ({ request }) => {
   return (
     <>
       <Row spread wrap>
-        <Tag tone={STATUS_TONES[status]} title={t(`requests.status.${status}`)} />
+        <Tag
+          tone={STATUS_TONES[status]}
+          title={t(`requests.status.${status}`)}
+        />
         <AppText variant="small" color="muted">
           {status === 'open'
             ? t('requests.closesOn', { date: format.date(request.closesOn) })
@@ -25,8 +28,12 @@ const RequestSummary = ({ request }) => {
       </Row>
       <View>
         <AppText variant="cardTitle">{`${dongs} · ${kind}`}</AppText>
-        <AppText variant="price" color="link">{budget}</AppText>
-        <AppText variant="small" color="soft">{[area, rooms].filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="price" color="link">
+          {budget}
+        </AppText>
+        <AppText variant="small" color="soft">
+          {[area, rooms].filter(Boolean).join(' · ')}
+        </AppText>
       </View>
       <Remark text={request.memo} />
     </>

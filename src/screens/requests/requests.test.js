@@ -17,8 +17,16 @@ const renderProposal = fields =>
 
 test('a matched request dials the office that was accepted', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-  const matched = { ...request, status: 'matched', proposalCount: 1, proposals: [{ ...proposal, status: 'accepted' }] };
-  await renderScreen(MyRequestsPane, { user, routes: { 'GET /requests': pageOf(matched) } });
+  const matched = {
+    ...request,
+    status: 'matched',
+    proposalCount: 1,
+    proposals: [{ ...proposal, status: 'accepted' }],
+  };
+  await renderScreen(MyRequestsPane, {
+    user,
+    routes: { 'GET /requests': pageOf(matched) },
+  });
   fireEvent.press(await screen.findByLabelText('Contact office'));
   expect(openURL).toHaveBeenCalledWith('tel:021234567');
 });
@@ -30,7 +38,11 @@ test('a proposal whose listing has gone cannot be accepted', async () => {
 });
 
 test('a revoked office is warned of, and cannot be called', async () => {
-  await renderProposal({ status: 'accepted', listing: null, office: { ...office, verified: false, phone: null } });
+  await renderProposal({
+    status: 'accepted',
+    listing: null,
+    office: { ...office, verified: false, phone: null },
+  });
   await screen.findByText(/no longer verified/);
   expect(screen.queryByLabelText('Contact office')).toBeNull();
 });

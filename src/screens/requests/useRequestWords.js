@@ -7,7 +7,10 @@ export const useRequestWords = request => {
   const range = (write, min, max) =>
     min === max
       ? write(max)
-      : t(min ? 'requests.range' : 'requests.upTo', { min: write(min), max: write(max) });
+      : t(min ? 'requests.range' : 'requests.upTo', {
+          min: write(min),
+          max: write(max),
+        });
 
   return {
     kind: t('requests.kind', {
