@@ -8,7 +8,7 @@ const SIGNED_KEYPAD = Platform.select({
   android: 'numeric',
 });
 
-const parse = typed => {
+export const parseNumber = typed => {
   const text = typed
     .normalize('NFKC')
     .trim()
@@ -17,7 +17,7 @@ const parse = typed => {
 };
 
 const NumberField = ({ name, decimal, signed, ...props }) => {
-  const { inputProps } = useTypedNumber(name, { parse });
+  const { inputProps } = useTypedNumber(name, { parse: parseNumber });
   const keypad = decimal ? 'decimal-pad' : 'number-pad';
   return (
     <InputBox
