@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import MyOfficePane from '../agent/screens/MyOfficePane';
 import { PaneTabs } from '../components';
 import { useFreshUser } from '../hooks/useFreshUser';
+import OfficeRankingPane from './offices/OfficeRankingPane';
 import MyRequestsPane from './requests/MyRequestsPane';
 
 const AgentsScreen = () => {
@@ -11,7 +12,7 @@ const AgentsScreen = () => {
     {
       value: 'ranking',
       label: t('common.panes.ranking'),
-      content: null,
+      content: <OfficeRankingPane />,
     },
     {
       value: 'requests',
