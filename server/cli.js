@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { addBacktestCommand } from './commands/backtest.js';
 import { addBackupCommand } from './commands/backup.js';
 import { addLoadCommand } from './commands/load.js';
 import { addMoveCommand } from './commands/moveToPostgres.js';
@@ -13,6 +14,7 @@ addStartCommand(program);
 addServerCommand(program);
 addLoadCommand(program);
 addBackupCommand(program);
+addBacktestCommand(program);
 addMoveCommand(program);
 
 try {

@@ -7,32 +7,34 @@ import {
   byAreaType,
   isOrdinary,
   observe,
-  tierOf,
 } from './observations.js';
-import { eachLevelTerm, TERM_COUNT } from './terms.js';
+import { eachLevelTerm, TERM_COUNT, traitsOf } from './terms.js';
 
 const EARLIER_SALES = 8;
 // A larger jump in log price is a slip or a special deal, and not the market.
 const LARGEST_CHANGE = 0.4;
 
-const zeros = () => Array(TERM_COUNT).fill(0);
+const zeros = () => new Float64Array(TERM_COUNT);
 
 export const noEvidence = date => ({
   date,
   latestSaleDate: '',
   comparisons: 0,
   changeSum: 0,
-  termProducts: zeros().map(zeros),
+  termProducts: Array.from({ length: TERM_COUNT }, zeros),
   changeProducts: zeros(),
 });
 
-const compare = (sale, earlier, tier) => {
-  const terms = zeros();
+// Shared by every comparison, since there are millions of them.
+const scratch = zeros();
+
+const compare = (sale, earlier, traits) => {
+  const terms = scratch.fill(0);
   let change = 0;
   const add = ({ month, floorTerm, logPrice, logArea }, sign) => {
     change += sign * (logPrice - AREA_ELASTICITY * logArea);
     terms[floorTerm] += sign;
-    eachLevelTerm(month, tier, (term, share) => {
+    eachLevelTerm(month, traits, (term, share) => {
       terms[term] += sign * share;
     });
   };
@@ -45,14 +47,18 @@ const compare = (sale, earlier, tier) => {
 const record = (evidence, { terms, change, weight }) => {
   evidence.comparisons += 1;
   evidence.changeSum += Math.abs(change);
-  for (let row = 0; row < TERM_COUNT; row += 1) {
-    if (terms[row]) {
-      const weighted = weight * terms[row];
-      const products = evidence.termProducts[row];
-      evidence.changeProducts[row] += weighted * change;
-      for (let column = 0; column < TERM_COUNT; column += 1) {
-        products[column] += weighted * terms[column];
-      }
+  const used = [];
+  for (let term = 0; term < TERM_COUNT; term += 1) {
+    if (terms[term]) {
+      used.push(term);
+    }
+  }
+  for (const row of used) {
+    const weighted = weight * terms[row];
+    const products = evidence.termProducts[row];
+    evidence.changeProducts[row] += weighted * change;
+    for (const column of used) {
+      products[column] += weighted * terms[column];
     }
   }
 };
@@ -64,10 +70,10 @@ export const addEvidence = (evidence, sales) => {
     evidence.latestSaleDate = ordinary.at(-1).dealDate;
   }
   for (const alike of byAreaType(ordinary)) {
-    const tier = tierOf(alike);
+    const traits = traitsOf(alike, sales.length);
     for (let index = 1; index < alike.length; index += 1) {
       const earlier = alike.slice(Math.max(index - EARLIER_SALES, 0), index);
-      const comparison = compare(alike[index], earlier, tier);
+      const comparison = compare(alike[index], earlier, traits);
       if (Math.abs(comparison.change) <= LARGEST_CHANGE) {
         record(evidence, comparison);
       }

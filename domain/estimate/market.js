@@ -3,52 +3,46 @@
 // sales yet carries on the trend before it, fading.
 import { Matrix, solve } from 'ml-matrix';
 import { groupsOf } from './statistics.js';
-import {
-  FLOOR_START,
-  INDEX_START,
-  MONTH_COUNT,
-  TERM_COUNT,
-  TIER_START,
-} from './terms.js';
+import { FLOOR_START, MONTH_COUNT, SERIES_COUNT, TERM_COUNT } from './terms.js';
 
 // Assumed scatter of prices, which counts as this many comparisons.
 const USUAL_SCATTER = 0.05;
 const USUAL_SCATTER_WEIGHT = 10;
 
-// `index`, `tier` and `floors` are roughly the sales it takes to bend each part.
-// `momentum` is the share of a month's move that is expected again in the next.
-const stiffness = ({ index, tier, floors, momentum }) => {
-  const matrix = Matrix.zeros(TERM_COUNT, TERM_COUNT);
-  const holdNearZero = (weight, firstTerm, shares) => {
-    const row = Matrix.zeros(1, TERM_COUNT).setSubMatrix(
-      [shares],
-      0,
-      firstTerm,
+// `sales` is roughly how many it takes to bend a series, and `momentum` the share
+// of a month's move that is expected again in the next.
+const stiffness = ({ index, traits, floorSales }) => {
+  const matrix = Matrix.zeros(TERM_COUNT, TERM_COUNT).to2DArray();
+  const holdNearZero = (weight, first, shares) =>
+    shares.forEach((a, row) =>
+      shares.forEach((b, column) => {
+        matrix[first + row][first + column] += weight * a * b;
+      }),
     );
-    matrix.add(row.transpose().mmul(row).mul(weight));
-  };
-  for (const [start, weight] of [
-    [INDEX_START, index],
-    [TIER_START, tier],
-  ]) {
+  for (let series = 0; series < SERIES_COUNT; series += 1) {
+    const { sales, momentum } = series ? traits : index;
+    const start = series * MONTH_COUNT;
     holdNearZero(1, start, [1]);
-    holdNearZero(weight * (1 - momentum ** 2), start, [-1, 1]);
+    holdNearZero(sales * (1 - momentum ** 2), start, [-1, 1]);
     for (let month = 0; month < MONTH_COUNT - 2; month += 1) {
-      holdNearZero(weight, start + month, [momentum, -1 - momentum, 1]);
+      holdNearZero(sales, start + month, [momentum, -1 - momentum, 1]);
     }
   }
   for (let term = FLOOR_START; term < TERM_COUNT; term += 1) {
-    holdNearZero(floors, term, [1]);
+    holdNearZero(floorSales, term, [1]);
   }
-  return matrix;
+  return new Matrix(matrix);
 };
 
-const PROVINCE = stiffness({ index: 20, tier: 100, floors: 2, momentum: 0.8 });
+const PROVINCE = stiffness({
+  index: { sales: 20, momentum: 0.85 },
+  traits: { sales: 300, momentum: 0.95 },
+  floorSales: 2,
+});
 const DISTRICT = stiffness({
-  index: 250,
-  tier: 1000,
-  floors: 60,
-  momentum: 0.7,
+  index: { sales: 400, momentum: 0.85 },
+  traits: { sales: 3000, momentum: 0.9 },
+  floorSales: 60,
 });
 
 // Read from the region's name, since deal files carry no codes. A district is
@@ -79,7 +73,7 @@ export const fitProvince = districts => {
   const products = PROVINCE.clone();
   const changes = Matrix.zeros(TERM_COUNT, 1);
   for (const evidence of districts) {
-    products.add(evidence.termProducts);
+    products.add(new Matrix(evidence.termProducts));
     changes.add(Matrix.columnVector(evidence.changeProducts));
   }
   const shared = solve(products, changes);

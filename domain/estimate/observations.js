@@ -1,5 +1,5 @@
 import { areaTypeOf } from '../area.js';
-import { groupsOf, meanOf } from './statistics.js';
+import { groupsOf } from './statistics.js';
 import { floorTerm, monthOf } from './terms.js';
 
 // Direct deals are often between relatives, at a price that no stranger gets.
@@ -7,7 +7,6 @@ const DIRECT_TRUST = 0.15;
 // This many sales in one complex on one day are taken for a single block deal.
 const BULK_SALES = 4;
 const BULK_TRUST = 0.5;
-const MIDDLE_TIER_KRW = 650_000_000;
 
 // Within a complex, 1% more area costs about 0.7% more.
 export const AREA_ELASTICITY = 0.7;
@@ -18,10 +17,6 @@ const oldestFirst = (a, b) =>
   a.areaCm2 - b.areaCm2 ||
   a.floor - b.floor ||
   a.priceKrw - b.priceKrw;
-
-// How dear these homes are: 0 for a middling price, about 0.7 for twice that.
-export const tierOf = observations =>
-  meanOf(observations, sale => sale.logPrice) - Math.log(MIDDLE_TIER_KRW);
 
 export const isOrdinary = observation => observation.trust === 1;
 

@@ -13,22 +13,28 @@ import {
   byAreaType,
   isOrdinary,
   observe,
-  tierOf,
 } from './observations.js';
 import { meanOf, medianOf, sumOf } from './statistics.js';
-import { floorTerm, levelAt, monthOf } from './terms.js';
+import { floorTerm, levelAt, monthOf, traitsOf } from './terms.js';
 
 const OLDEST_MARKET_MONTHS = 6;
 const LONGEST_FORECAST_MONTHS = 1.5;
 
 const OWN_TREND = { months: 3, stiffness: 1.7, reach: 0.1 };
-const WEIGHT = { months: 4.5, areaCm2: 15_000, otherLayout: 0.3, reach: 0.07 };
+const WEIGHT = {
+  months: 7,
+  marketMove: 0.1,
+  areaCm2: 15_000,
+  otherLayout: 0.3,
+  reach: 0.07,
+};
 const OUTLIER = 0.25;
 const SETTLING_ROUNDS = 3;
 const RANGE = {
-  scale: 1.28,
-  marketSales: 4,
-  monthlyDrift: 0.014,
+  scale: 1.25,
+  marketSales: 2,
+  monthlyDrift: 0.02,
+  moveDoubt: 0.35,
   widest: 0.25,
 };
 
@@ -43,12 +49,12 @@ const ownTrend = (model, sales, latestMonth) => {
   let covariance = 0;
   let variance = OWN_TREND.stiffness;
   for (const alike of byAreaType(sales)) {
-    const tier = tierOf(alike);
+    const traits = traitsOf(alike, sales.length);
     const points = alike.map(sale => ({
       x: recency(sale.month),
       y:
         sale.logPrice -
-        levelAt(model, sale.month, tier) -
+        levelAt(model, sale.month, traits) -
         model.coefficients[sale.floorTerm],
       trust: sale.trust,
     }));
@@ -98,7 +104,8 @@ const centreOf = quotes => {
   return centre;
 };
 
-// Half the 80% range. It grows as the sales disagree, thin out and age.
+// Half the 80% range. It grows as the sales disagree, thin out and age, and the
+// further they had to be moved.
 const marginOf = (quotes, centre, model) => {
   const gaps = sumOf(
     quotes,
@@ -109,9 +116,14 @@ const marginOf = (quotes, centre, model) => {
     (sumOf(quotes, trustOf) + RANGE.marketSales - 1);
   const thinness = meanOf(quotes, weightOf, weightOf) / sumOf(quotes, weightOf);
   const age = meanOf(quotes, quote => quote.age, weightOf);
+  const move = meanOf(quotes, quote => Math.abs(quote.market), weightOf);
   return (
     RANGE.scale *
-    Math.sqrt(scatter ** 2 * (1 + thinness / 2) + RANGE.monthlyDrift ** 2 * age)
+    Math.hypot(
+      scatter * Math.sqrt(1 + thinness / 2),
+      RANGE.monthlyDrift * Math.sqrt(age),
+      RANGE.moveDoubt * move,
+    )
   );
 };
 
@@ -171,8 +183,8 @@ export const pricerFor = (model, sales, period) => {
       return null;
     }
     const month = monthOf(today, model.date);
-    const tier = tierOf(comparables);
-    const marketAt = when => levelAt(model, when, tier) + leadAt(when);
+    const traits = traitsOf(comparables, sales.length);
+    const marketAt = when => levelAt(model, when, traits) + leadAt(when);
     const marketNow = marketAt(
       Math.min(month, latestMonth + LONGEST_FORECAST_MONTHS),
     );
@@ -185,6 +197,9 @@ export const pricerFor = (model, sales, period) => {
       const floor = ownFloor - model.coefficients[sale.floorTerm];
       const area = AREA_ELASTICITY * (logArea - sale.logArea);
       const age = month - sale.month;
+      // A sale goes stale faster in a market that has moved.
+      const staleness =
+        age / WEIGHT.months + Math.abs(market) / WEIGHT.marketMove;
       return {
         priceKrw: sale.priceKrw,
         market,
@@ -192,8 +207,7 @@ export const pricerFor = (model, sales, period) => {
         age,
         value: sale.logPrice + market + floor + area,
         trust: sale.trust,
-        weight:
-          sale.trust * likeness(sale, home) * Math.exp(-age / WEIGHT.months),
+        weight: sale.trust * likeness(sale, home) * Math.exp(-staleness),
       };
     });
     return priceFrom(quotes, model);

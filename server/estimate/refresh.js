@@ -1,84 +1,106 @@
-// Keeps the market models current. Deals are read again only for districts that
-// changed; the rest of their province is fitted from its stored evidence.
+// Keeps the market models current, one property type and province at a time.
+import { createHash } from 'node:crypto';
+import { comparablePeriod } from '../../domain/discount.js';
 import { addEvidence, noEvidence } from '../../domain/estimate/evidence.js';
 import {
   fitProvince,
   provinceOf,
   provincesOf,
 } from '../../domain/estimate/market.js';
-import { comparablePeriod } from '../../domain/discount.js';
+import { slicesOf } from '../db/bulkInsert.js';
 import { salesByComplex } from '../figures/computeFigures.js';
 
 const COMPLEXES_PER_READ = 500;
 
-const readEvidence = async (db, complexes, today) => {
+const readEvidence = async (db, { complexes }, today) => {
   const evidence = noEvidence(today);
-  const waiting = complexes.map(complex => complex.id);
-  while (waiting.length) {
-    const sales = await salesByComplex(
-      db,
-      waiting.splice(-COMPLEXES_PER_READ),
-      comparablePeriod(today),
-    );
+  const ids = complexes.map(complex => complex.id);
+  for (const some of slicesOf(ids, COMPLEXES_PER_READ)) {
+    const sales = await salesByComplex(db, some, comparablePeriod(today));
     sales.forEach(ofComplex => addEvidence(evidence, ofComplex));
   }
   return evidence;
 };
 
-const storedEvidence = async (db, market, today) => {
-  const row = await db
-    .selectFrom('markets')
-    .select('evidence')
-    .where('market', '=', market)
-    .executeTakeFirst();
-  const evidence = row && JSON.parse(row.evidence);
-  return evidence?.date === today ? evidence : null;
-};
+const hashOf = ({ termProducts, ...rest }) =>
+  termProducts
+    .reduce((hash, row) => hash.update(row), createHash('sha1'))
+    .update(JSON.stringify(rest))
+    .digest('base64');
 
-const refit = async (db, districts, { today, hasChanged }) => {
-  const evidence = [];
-  for (const district of districts) {
-    const kept = hasChanged(district)
-      ? null
-      : await storedEvidence(db, district.market, today);
-    evidence.push(kept ?? (await readEvidence(db, district.complexes, today)));
-  }
-  await db
-    .insertInto('markets')
-    .values(
-      fitProvince(evidence).map((model, index) => ({
-        market: districts[index].market,
-        complexCount: districts[index].complexes.length,
-        model: JSON.stringify(model),
-        evidence: JSON.stringify(evidence[index]),
-      })),
-    )
-    .onConflict(conflict =>
-      conflict.column('market').doUpdateSet(({ ref }) => ({
-        complexCount: ref('excluded.complexCount'),
-        model: ref('excluded.model'),
-        evidence: ref('excluded.evidence'),
-      })),
+const forget = (db, rows) =>
+  db
+    .deleteFrom('markets')
+    .where(
+      'market',
+      'in',
+      rows.map(row => row.market),
     )
     .execute();
+
+const refit = async (db, districts, { evidenceOf, staleVersion }) => {
+  const evidence = [];
+  for (const district of districts) {
+    evidence.push(await evidenceOf(district));
+  }
+  const rows = fitProvince(evidence).map((model, index) => ({
+    market: districts[index].market,
+    model: JSON.stringify(model),
+    complexCount: districts[index].complexes.length,
+    evidenceHash: hashOf(evidence[index]),
+    staleVersion,
+  }));
+  await db.transaction().execute(async trx => {
+    await forget(trx, rows);
+    await trx.insertInto('markets').values(rows).execute();
+  });
+};
+
+// Fits a province again if its sales changed, and says whether it did. A complex
+// is also stale when only its name, position or rents changed.
+const refreshProvince = async (db, districts, job) => {
+  const read = new Map();
+  const evidenceOf = async district => {
+    if (!read.has(district)) {
+      read.set(district, await readEvidence(db, district, job.today));
+    }
+    return read.get(district);
+  };
+  const isCurrent = async district => {
+    const row = job.trusted.get(district.market);
+    // The count shows that a complex was deleted, or moved to another district.
+    const touched =
+      row?.complexCount !== district.complexes.length ||
+      district.complexes.some(complex => job.stale.has(complex.id));
+    return !touched || row?.evidenceHash === hashOf(await evidenceOf(district));
+  };
+
+  for (const district of districts) {
+    if (!(await isCurrent(district))) {
+      await refit(db, districts, {
+        evidenceOf,
+        staleVersion: job.staleVersion,
+      });
+      return true;
+    }
+  }
+  return false;
 };
 
 // Returns every complex whose model was fitted again, since one district's
 // sales move the estimates of its whole province.
 export default async ({ db, clock }, complexIds) => {
-  const today = clock.today();
-  const stale = new Set(complexIds);
-  const counts = await db
+  const marks = await db
+    .selectFrom('staleComplexes')
+    .select(({ fn }) => [
+      fn.min('version').as('oldest'),
+      fn.max('version').as('newest'),
+    ])
+    .executeTakeFirst();
+  const stored = await db
     .selectFrom('markets')
-    .select(['market', 'complexCount'])
+    .select(['market', 'complexCount', 'evidenceHash', 'staleVersion'])
     .execute();
-  const stored = new Map(counts.map(row => [row.market, row.complexCount]));
-  // The count shows that a complex was deleted, or moved to another district.
-  const hasChanged = ({ market, complexes }) =>
-    !complexIds ||
-    stored.get(market) !== complexes.length ||
-    complexes.some(complex => stale.has(complex.id));
-
   const provinces = provincesOf(
     await db
       .selectFrom('complexes')
@@ -86,21 +108,31 @@ export default async ({ db, clock }, complexIds) => {
       .orderBy('id')
       .execute(),
   );
-  const present = new Set(provinces.flat().map(({ market }) => market));
-  const emptied = [...stored.keys()].filter(market => !present.has(market));
-  const shrunk = new Set(emptied.map(provinceOf));
-  const changed = provinces.filter(
-    districts =>
-      districts.some(hasChanged) || shrunk.has(provinceOf(districts[0].market)),
-  );
 
-  for (const districts of changed) {
-    await refit(db, districts, { today, hasChanged });
+  const present = new Set(provinces.flat().map(({ market }) => market));
+  const emptied = stored.filter(({ market }) => !present.has(market));
+  const shrunk = new Set(emptied.map(({ market }) => provinceOf(market)));
+  // Marks that outlive the fit made for them mean that its listings were not reached.
+  const wasCutShort = row => row.staleVersion >= (marks.oldest ?? Infinity);
+  const trusted = stored.filter(
+    row =>
+      complexIds && !wasCutShort(row) && !shrunk.has(provinceOf(row.market)),
+  );
+  const job = {
+    today: clock.today(),
+    stale: new Set(complexIds),
+    staleVersion: marks.newest ?? 0,
+    trusted: new Map(trusted.map(row => [row.market, row])),
+  };
+
+  const refitted = [];
+  for (const districts of provinces) {
+    if (await refreshProvince(db, districts, job)) {
+      refitted.push(...districts);
+    }
   }
   if (emptied.length) {
-    await db.deleteFrom('markets').where('market', 'in', emptied).execute();
+    await forget(db, emptied);
   }
-  return changed
-    .flat()
-    .flatMap(({ complexes }) => complexes.map(complex => complex.id));
+  return refitted.flatMap(({ complexes }) => complexes.map(({ id }) => id));
 };
