@@ -25,6 +25,7 @@ import { loadPaths } from './loadPaths.js';
 import { storeTotals } from './storeTotals.js';
 
 const COMMAND = [path.join(import.meta.dirname, '../cli.js'), 'load'];
+const BARE_LOAD = path.join(import.meta.dirname, '../testing/bareLoad.js');
 
 const manySales = (count, cells) =>
   Array.from({ length: count }, (_, index) => ({
@@ -166,7 +167,7 @@ test('20 kills at random moments leave no file half loaded', async t => {
     const { length } = await store.all('loads');
     const child = spawn(
       process.execPath,
-      [...COMMAND, await writeDataFile(store, fileOf(round))],
+      [BARE_LOAD, await writeDataFile(store, fileOf(round))],
       {
         env: { ...process.env, ...store.env },
         stdio: 'ignore',
@@ -187,7 +188,7 @@ test('20 kills at random moments leave no file half loaded', async t => {
   ).exited;
   const [{ startedAt, finishedAt }] = await store.all('loads');
   const loadMs = Date.parse(finishedAt) - Date.parse(startedAt);
-  const moments = fc.sample(fc.noBias(fc.nat(100)), {
+  const moments = fc.sample(fc.noBias(fc.nat(150)), {
     seed: 2026,
     numRuns: 20,
   });

@@ -86,6 +86,7 @@ export const rentsReader = dealFile('jeonse', {
 });
 
 export const housesRefusal = {
+  kind: 'houses',
   title: 'a file of 단독다가구 deals',
   columns: { ...WHERE_AND_WHEN, roadWidth: ['도로조건'], type: ['주택유형'] },
   refusal: notCovered('단독다가구'),
