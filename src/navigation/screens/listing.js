@@ -1,1 +1,10 @@
-export default [];
+import ListingDetailScreen from '../../screens/listing/ListingDetailScreen';
+
+export default [
+  {
+    name: 'ListingDetail',
+    component: ListingDetailScreen,
+    path: 'listings/:listingId',
+    parse: { listingId: Number },
+  },
+];

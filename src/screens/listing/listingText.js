@@ -1,3 +1,5 @@
+import { BARGAIN_PCT } from '../../../domain/discount';
+
 export const floorText = (t, floor) =>
   floor < 0
     ? t('map.row.basement', { floor: -floor })
@@ -10,3 +12,13 @@ export const askingText = (t, format, { dealType, priceKrw, depositKrw }) =>
         rent: format.won(priceKrw),
       })
     : format.won(priceKrw);
+
+// The size of a gap, to one decimal. 4.96% is no bargain, so it never reads as 5.0%.
+export const gapPctText = pct => {
+  const size = Math.abs(pct);
+  const shown = size < BARGAIN_PCT ? Math.min(size, BARGAIN_PCT - 0.1) : size;
+  return `${shown.toFixed(1)}%`;
+};
+
+export const sideOf = (priceKrw, referenceKrw) =>
+  ['under', 'level', 'over'][Math.sign(priceKrw - referenceKrw) + 1];
