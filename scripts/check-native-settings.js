@@ -37,6 +37,7 @@ const requiredText = fonts => ({
   [INFO_PLIST]: [
     ...fonts,
     'Ionicons.ttf',
+    '<key>LSApplicationQueriesSchemes</key><array><string>tel</string>',
     '<key>NSAllowsArbitraryLoads</key><false/>',
   ],
   [`${IOS}/en.lproj/InfoPlist.strings`]: [appName('en')],

@@ -15,7 +15,7 @@ const HERMESC = {
 
 // These compile, and run in Chromium and in Jest, but Hermes cannot be relied on for them.
 const NOT_ON_HERMES =
-  /\.toSorted\(|\b(structuredClone|TextDecoder|Array\.fromAsync|Intl\.(PluralRules|RelativeTimeFormat|ListFormat|Segmenter|DisplayNames))\b|\bcrypto\.|\.(keys|values|entries)\(\)\s*\.(map|filter|find|some|every|reduce|toArray)\(/g;
+  /\.toSorted\(|\b(structuredClone|TextDecoder|Array\.fromAsync|AbortSignal\.(timeout|any)|throwIfAborted|Intl\.(PluralRules|RelativeTimeFormat|ListFormat|Segmenter|DisplayNames))\b|\bcrypto\.|\.(keys|values|entries)\(\)\s*\.(map|filter|find|some|every|reduce|toArray)\(/g;
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 const scratch = mkdtempSync(join(tmpdir(), 'check-native-'));

@@ -75,7 +75,8 @@ export const openPage = async (
 };
 
 const storedSession = async (server, { token }) => {
-  const { body: user } = await server.call('GET /account', { token });
+  const headers = { authorization: `Bearer ${token}` };
+  const user = (await server.app.inject({ url: '/account', headers })).json();
   return { session: JSON.stringify({ state: { token, user }, version: 0 }) };
 };
 

@@ -13,6 +13,12 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take a slider's drag.
+  fullScreenGestureEnabled: false,
+};
+
 const themeOf = colors => ({
   ...DefaultTheme,
   dark: colors.isDark,
@@ -36,7 +42,7 @@ const RootNavigator = () => {
       theme={themeOf(useColors())}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {PUSHED_SCREENS.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

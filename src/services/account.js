@@ -16,9 +16,14 @@ export const resetPassword = form =>
 
 export const changePassword = form => api.put('/account/password', form);
 
-// The phone is cleared even when the server cannot be told.
-export const signOut = () =>
-  api.post('/auth/signout', {}, { quiet: true }).then(leave, leave);
+// The phone is cleared at once, even when the server is slow or cannot be told.
+export const signOut = () => {
+  const headers = { Authorization: `Bearer ${useSession.getState().token}` };
+  return Promise.allSettled([
+    api.post('/auth/signout', {}, { quiet: true, headers }),
+    leave(),
+  ]);
+};
 
 export const deleteAccount = () => api.delete('/account').then(leave);
 

@@ -34,16 +34,22 @@ const unreachable = () => {
 };
 
 const exchange = async config => {
+  const startedAt = Date.now();
   let response;
   try {
     response = await withIdempotencyKey(config, headers =>
-      http.request({ ...config, headers }),
+      http.request({ ...config, headers: { ...config.headers, ...headers } }),
     );
   } catch (error) {
-    if (error.code === 'ETIMEDOUT') {
+    const broke = error.code === 'ERR_NETWORK';
+    // Android reports its time-out as a broken connection.
+    if (
+      error.code === 'ETIMEDOUT' ||
+      (broke && Date.now() - startedAt >= TIMEOUT_MS)
+    ) {
       throw apiFailure({ code: 'timeout' });
     }
-    throw error.code === 'ERR_NETWORK' ? unreachable() : error;
+    throw broke ? unreachable() : error;
   }
   // A proxy answers for a server that is down, but not in the API's format.
   if (GATEWAY_STATUSES.includes(response.status) && !response.data?.code) {

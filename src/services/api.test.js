@@ -63,6 +63,19 @@ test('a retry or a double tap keeps its Idempotency-Key, and a later submission 
   expect(keys.map(key => key === keys[0])).toEqual([true, true, true, false]);
 });
 
+test('a connection that breaks after 15 seconds is a time-out, as Android reports one', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+  answerCalls({
+    'GET /prices': () => {
+      now.mockReturnValue(15_000);
+      throw Object.assign(new Error('Network Error'), { code: 'ERR_NETWORK' });
+    },
+  });
+  await expect(api.get('/prices')).rejects.toMatchObject({ code: 'timeout' });
+  expect(useConnection.getState().offline).toBe(false);
+  now.mockRestore();
+});
+
 test("a proxy's error page means offline, until the server answers", async () => {
   answerCalls({ 'GET /prices': refusal(502, '<html>'), 'GET /health': {} });
   await expect(api.get('/prices')).rejects.toMatchObject({ code: 'offline' });

@@ -14,6 +14,7 @@ jest.mock(
 );
 
 jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn((found, failed) => failed({ code: 1 })),
 }));
 

@@ -6,6 +6,9 @@ export const telUrl = phone => `tel:${phone.replace(/[^\d+]/g, '')}`;
 
 // A tablet may have no dialer; the number is then shown.
 export const dial = phone =>
-  Linking.openURL(telUrl(phone)).catch(() =>
-    notifyFailure(i18n.t('common.cannotDial', { phone })),
-  );
+  Linking.openURL(telUrl(phone)).catch(async () => {
+    // iOS also fails when the person cancels its prompt to call.
+    if (!(await Linking.canOpenURL(telUrl(phone)))) {
+      notifyFailure(i18n.t('common.cannotDial', { phone }));
+    }
+  });

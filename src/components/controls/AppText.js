@@ -12,6 +12,8 @@ const AppText = ({
   <Text
     maxFontSizeMultiplier={2}
     lineBreakStrategyIOS="hangul-word"
+    // Android's Text does not read aria-live.
+    accessibilityLiveRegion={props['aria-live']}
     style={[
       typography[variant],
       { color: useColors()[color], textAlign: align },

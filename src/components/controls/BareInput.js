@@ -9,6 +9,8 @@ const BareInput = ({ style, ...props }) => {
     <TextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={useColors().muted}
+      // The box grows instead, and iOS then keeps its caret above the keyboard.
+      scrollEnabled={!props.multiline}
       underlineColorAndroid="transparent"
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../constants/theme';
+import { cardShadow, radius, space, themedStyles } from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -16,6 +16,7 @@ const Chip = ({
   selected,
   icon,
   trailingIcon,
+  floating,
   role,
   ...props
 }) => {
@@ -29,7 +30,13 @@ const Chip = ({
       {...stateOf(role, selected)}
       {...props}
     >
-      <View style={[styles.pill, selected && styles.chosen]}>
+      <View
+        style={[
+          styles.pill,
+          floating && styles.floating,
+          selected && styles.chosen,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={ink} />}
         <AppText variant="strong" color={ink} style={styles.title}>
           {title}
@@ -54,6 +61,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
+  floating: { backgroundColor: colors.card, ...cardShadow(colors) },
   chosen: { backgroundColor: colors.fill, borderColor: colors.fill },
   title: { flexShrink: 1 },
 }));

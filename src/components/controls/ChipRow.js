@@ -9,9 +9,9 @@ const ChipRow = ({ scroll, style, ...props }) =>
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.slider}
-      contentContainerStyle={[styles.row, style]}
-      {...props}
-    />
+    >
+      <View style={[styles.row, style]} {...props} />
+    </ScrollView>
   ) : (
     <View style={[styles.row, styles.wrapping, style]} {...props} />
   );

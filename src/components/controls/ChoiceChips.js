@@ -8,6 +8,7 @@ const ChoiceChips = ({
   value,
   onChange,
   disabled,
+  floating,
   ...props
 }) => (
   <ChipRow role="radiogroup" aria-label={label} {...props}>
@@ -18,6 +19,7 @@ const ChoiceChips = ({
         title={option.label}
         selected={option.value === value}
         disabled={disabled}
+        floating={floating}
         onPress={() => onChange(option.value)}
       />
     ))}

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme';
 
 const Touchable = ({
@@ -10,7 +10,8 @@ const Touchable = ({
   ...props
 }) => (
   <Pressable
-    role={role}
+    // iOS has no trait for a tab, and would read one as plain text.
+    role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
     aria-label={label}
     disabled={disabled}
     onPress={() => onPress?.()}

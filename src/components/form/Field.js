@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../controls/AppText';
 import { useReveal } from '../frame/reveal';
 
@@ -11,6 +12,7 @@ const Field = ({ label, hint, error, style, children }) => {
   const reveal = useReveal();
   const frame = useRef(null);
   const lastJudged = useRef(submitCount);
+  useAnnouncement(error);
 
   useEffect(() => {
     if (!isSubmitting && lastJudged.current !== submitCount) {
@@ -26,12 +28,7 @@ const Field = ({ label, hint, error, style, children }) => {
       {Boolean(label) && <AppText variant="strong">{label}</AppText>}
       {children}
       {Boolean(error) && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-        >
+        <AppText role="alert" variant="caption" color="danger">
           {error}
         </AppText>
       )}

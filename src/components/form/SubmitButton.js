@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useOffline } from '../../hooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { errorText } from '../../i18n/errorText';
 import Note from '../content/Note';
 import Button from '../controls/Button';
@@ -15,17 +16,11 @@ const SubmitButton = ({ title, disabled, style, ...props }) => {
   const { status, values, isSubmitting, submitForm } = useFormikContext();
   const offline = useOffline();
   const failure = status?.values === values && status.error;
+  const reason = failure && errorText(failure);
+  useAnnouncement(reason);
   return (
     <View style={[styles.stack, style]}>
-      {failure && (
-        <Note
-          accessible
-          role="alert"
-          aria-live="polite"
-          tone="danger"
-          title={errorText(failure)}
-        />
-      )}
+      {failure && <Note accessible role="alert" tone="danger" title={reason} />}
       <Button
         title={failure && worthRetrying(failure) ? t('common.retry') : title}
         busy={isSubmitting}

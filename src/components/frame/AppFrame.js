@@ -1,7 +1,9 @@
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { themedStyles, useColors } from '../../constants/theme';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useOverlays } from '../../stores/overlays';
-import Overlays from '../overlays/Overlays';
+import ConfirmDialog from '../overlays/ConfirmDialog';
+import Notice from '../overlays/Notice';
 import Banners, { useBanners } from './Banners';
 import CoveredEdge from './CoveredEdge';
 
@@ -13,14 +15,19 @@ const AppFrame = ({ children }) => {
   const banners = useBanners();
   const hasBanner = banners.length > 0;
   const sheetOpen = useOverlays(overlays => overlays.openSheets > 0);
+  const question = useOverlays(overlays => overlays.question);
+  const keyboardShown = useKeyboardShown();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <StatusBar
         barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'}
       />
       {hasBanner && <Banners banners={banners} />}
-      <CoveredEdge edge={hasBanner && 'top'}>{children}</CoveredEdge>
-      {!sheetOpen && <Overlays />}
+      <CoveredEdge edge={hasBanner && 'top'}>
+        <CoveredEdge edge={keyboardShown && 'bottom'}>{children}</CoveredEdge>
+      </CoveredEdge>
+      {!sheetOpen && <Notice />}
+      {question && <ConfirmDialog {...question} />}
     </KeyboardAvoidingView>
   );
 };

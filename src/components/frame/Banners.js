@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../constants/theme';
 import { useFormat, useOffline, useStatus } from '../../hooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
 import Icon from '../controls/Icon';
@@ -36,17 +37,11 @@ export const useBanners = () => {
 
 const Banners = ({ banners }) => {
   const styles = useStyles();
+  useAnnouncement(banners.find(({ role }) => role === 'alert')?.title);
   return (
     <View style={[styles.strip, { paddingTop: useSafeAreaInsets().top }]}>
       {banners.map(({ role = 'status', icon, title, detail }) => (
-        <Row
-          key={icon}
-          wrap
-          accessible
-          role={role}
-          aria-live="polite"
-          style={styles.banner}
-        >
+        <Row key={icon} wrap accessible role={role} style={styles.banner}>
           <Icon name={icon} size={13} color="onFill" />
           <AppText variant="caption" color="onFill">
             {title}

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { PaneShownContext } from '../../hooks/useIsShown';
 import Segments from '../controls/Segments';
 import TabScreen from './TabScreen';
@@ -13,7 +13,11 @@ const Pane = ({ shown, children }) => {
   }
   return (
     <PaneShownContext.Provider value={shown}>
-      <View style={shown ? styles.shown : styles.hidden}>
+      <View
+        aria-hidden={!shown}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, !shown && styles.hidden]}
+      >
         {visited && children}
       </View>
     </PaneShownContext.Provider>
@@ -44,18 +48,25 @@ const PaneTabs = ({ title, panes }) => {
         />
       }
     >
-      {panes.map(pane => (
-        <Pane key={pane.value} shown={pane === current}>
-          {pane.content}
-        </Pane>
-      ))}
+      <View style={styles.panes}>
+        {panes.map(pane => (
+          <Pane key={pane.value} shown={pane === current}>
+            {pane.content}
+          </Pane>
+        ))}
+      </View>
     </TabScreen>
   );
 };
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
+  panes: { flex: 1 },
+  // On a phone it keeps its size, or a list would measure its rows as 0 high
+  // and mount them all.
+  hidden: Platform.select({
+    web: { display: 'none' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
 });
 
 export default PaneTabs;

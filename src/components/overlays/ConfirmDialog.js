@@ -1,9 +1,22 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { radius, space, themedStyles } from '../../constants/theme';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
 import Button from '../controls/Button';
+
+// iOS cannot open or close one modal while another is on its way, and a sheet
+// often leaves just as a question comes or goes.
+const TopLayer = ({ children, ...props }) =>
+  Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{children}</FullWindowOverlay>
+  ) : (
+    <Modal transparent {...props}>
+      {children}
+    </Modal>
+  );
 
 const ConfirmDialog = ({
   title,
@@ -16,14 +29,15 @@ const ConfirmDialog = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = () => answer(false);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal transparent aria-label={title} onRequestClose={cancel}>
+    <TopLayer aria-label={title} onRequestClose={cancel}>
       <ScrollView
         contentContainerStyle={styles.scrim}
         keyboardShouldPersistTaps="handled"
         bounces={false}
       >
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={cancel} style={styles.dialog}>
           <AppText role="heading" aria-level={2} variant="section">
             {title}
           </AppText>
@@ -44,7 +58,7 @@ const ConfirmDialog = ({
           </Row>
         </View>
       </ScrollView>
-    </Modal>
+    </TopLayer>
   );
 };
 

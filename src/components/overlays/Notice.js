@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOverlays } from '../../stores/overlays';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
@@ -11,12 +11,12 @@ const SHOWN_MS = 3000;
 const FAILURE_SHOWN_MS = 7000;
 const ABOVE_BOTTOM_BARS = 100;
 
-const Notice = ({ notice }) => {
+const ShownNotice = ({ notice }) => {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + ABOVE_BOTTOM_BARS;
 
+  useAnnouncement(notice.message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(
       () => useOverlays.setState({ notice: null }),
       notice.failed ? FAILURE_SHOWN_MS : SHOWN_MS,
@@ -39,6 +39,11 @@ const Notice = ({ notice }) => {
       </AppText>
     </Row>
   );
+};
+
+const Notice = () => {
+  const notice = useOverlays(overlays => overlays.notice);
+  return notice && <ShownNotice notice={notice} />;
 };
 
 const useStyles = themedStyles(colors => ({

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../constants/theme';
@@ -9,7 +9,7 @@ import { useOverlays } from '../../stores/overlays';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
 import IconButton from '../controls/IconButton';
-import Overlays from './Overlays';
+import Notice from './Notice';
 
 const countSheet = change =>
   useOverlays.setState(({ openSheets }) => ({
@@ -26,6 +26,8 @@ const OpenSheet = ({ title, height, onClose, children }) => {
   latestOnClose.current = onClose;
 
   useEffect(() => {
+    // The sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
     sheet.current.open();
     countSheet(1);
     return () => countSheet(-1);
@@ -46,6 +48,7 @@ const OpenSheet = ({ title, height, onClose, children }) => {
       closeDuration={150}
       onClose={handleDismissal}
       customStyles={styles}
+      customAvoidingViewProps={{ behavior: 'padding' }}
       customModalProps={{
         'aria-label': title,
         onRequestClose: () => onClose(),
@@ -68,8 +71,7 @@ const OpenSheet = ({ title, height, onClose, children }) => {
         />
       </Row>
       <SafeAreaProvider>{children}</SafeAreaProvider>
-      {/* iOS shows a second modal only from inside the first. */}
-      <Overlays />
+      <Notice />
     </RBSheet>
   );
 };

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, MenuRow } from '../../components';
 import { useSave } from '../../hooks';
@@ -8,7 +7,6 @@ import { deleteAccount, signOut } from '../../services/account';
 const SecurityMenu = ({ user }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState(false);
   const deletion = useSave(deleteAccount, {
     confirm: {
       title: t('account.deletion.title'),
@@ -18,11 +16,6 @@ const SecurityMenu = ({ user }) => {
     },
     done: t('account.deletion.done'),
   });
-
-  const leave = () => {
-    setLeaving(true);
-    signOut();
-  };
 
   return (
     <Card>
@@ -35,8 +28,7 @@ const SecurityMenu = ({ user }) => {
         icon="log-out"
         title={t('account.signOut')}
         trailingIcon={null}
-        disabled={leaving}
-        onPress={leave}
+        onPress={signOut}
       />
       <MenuRow
         icon="trash"
