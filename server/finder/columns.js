@@ -1,16 +1,16 @@
 // A district's finder rows, one for each area type of each complex, as typed
-// columns in one block of bytes. A server uses the block as it was stored, so it
-// has no index to build. Unknown is NaN, which no range contains.
+// columns with their indexes in one block of bytes. A server uses the block as it
+// was stored. Unknown is NaN, which no range contains.
 import { PROPERTY_TYPES } from '../../domain/fields.js';
+import { fillIndex, indexLayout } from './rangeIndex.js';
+import { flipRow, wordsFor } from './rowSets.js';
 
 export const dongNumber = code => Number(code.slice(5));
 
 export const typeNumber = type => PROPERTY_TYPES.indexOf(type);
 
-// The wide columns come first, which keeps each one aligned. A Float32 holds
-// every whole number up to 16 million exactly.
+// A Float32 holds every whole number up to 16 million exactly.
 const COLUMNS = [
-  ['complexId', Float64Array, complex => complex.id],
   ['priceKrw', Float64Array, (complex, unit) => unit.priceKrw],
   ['gapKrw', Float64Array, (complex, unit) => unit.gapKrw],
   ['jeonseRatio', Float64Array, (complex, unit) => unit.jeonseRatio],
@@ -24,10 +24,7 @@ const COLUMNS = [
   ['schoolM', Float32Array, complex => complex.nearestElementaryM],
 ];
 
-const ROW_BYTES = COLUMNS.reduce(
-  (sum, [, Values]) => sum + Values.BYTES_PER_ELEMENT,
-  0,
-);
+const ALIGNMENT = 8;
 
 // A complex with no deals can still be found by its own facts.
 const NO_AREA_TYPES = [{}];
@@ -36,15 +33,49 @@ const NO_AREA_TYPES = [{}];
 export const largestFirst = (a, b) =>
   (b.households || 0) - (a.households || 0) || a.id - b.id;
 
+// `allot` gives an array of a kind and a length.
+export const indexedColumn = (Values, rowCount, allot) => {
+  const { marks, order } = indexLayout(rowCount);
+  return {
+    values: allot(Values, rowCount),
+    marks: allot(...marks),
+    order: allot(...order),
+  };
+};
+
+// `lastRows` is the set of rows that end a complex.
+const layOut = (rowCount, allot) => ({
+  complexId: allot(Float64Array, rowCount),
+  lastRows: allot(Int32Array, wordsFor(rowCount)),
+  ...Object.fromEntries(
+    COLUMNS.map(([name, Values]) => [
+      name,
+      indexedColumn(Values, rowCount, allot),
+    ]),
+  ),
+});
+
+const bytesFor = (Values, length) =>
+  Math.ceil((Values.BYTES_PER_ELEMENT * length) / ALIGNMENT) * ALIGNMENT;
+
+// A block starts with its number of rows.
+const emptyBlock = rowCount => {
+  let size = ALIGNMENT;
+  layOut(rowCount, (Values, length) => {
+    size += bytesFor(Values, length);
+  });
+  const buffer = new ArrayBuffer(size);
+  new Int32Array(buffer)[0] = rowCount;
+  return buffer;
+};
+
 const columnsOver = buffer => {
-  const length = buffer.byteLength / ROW_BYTES;
-  const columns = {};
-  let offset = 0;
-  for (const [name, Values] of COLUMNS) {
-    columns[name] = new Values(buffer, offset, length);
-    offset += columns[name].byteLength;
-  }
-  return columns;
+  let offset = ALIGNMENT;
+  return layOut(new Int32Array(buffer)[0], (Values, length) => {
+    const array = new Values(buffer, offset, length);
+    offset += bytesFor(Values, length);
+    return array;
+  });
 };
 
 export const packRows = members => {
@@ -56,10 +87,18 @@ export const packRows = members => {
         unit,
       })),
     );
-  const buffer = new ArrayBuffer(rows.length * ROW_BYTES);
+  const buffer = emptyBlock(rows.length);
   const columns = columnsOver(buffer);
+  rows.forEach(({ complex }, row) => {
+    columns.complexId[row] = complex.id;
+    if (complex !== rows[row + 1]?.complex) {
+      flipRow(columns.lastRows, row);
+    }
+  });
   for (const [name, , valueOf] of COLUMNS) {
-    columns[name].set(rows.map(row => valueOf(row.complex, row.unit) ?? NaN));
+    const column = columns[name];
+    column.values.set(rows.map(row => valueOf(row.complex, row.unit) ?? NaN));
+    fillIndex(column);
   }
   return Buffer.from(buffer);
 };

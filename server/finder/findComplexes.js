@@ -1,5 +1,6 @@
 import { areaTypeOf, toM2 } from '../../domain/area.js';
 import { pageOf, readCursor } from '../http/paging.js';
+import { anyOf } from '../loader/anyOf.js';
 import { askedRegion } from '../prices/regionScope.js';
 import { districtCodeOf, provinceCodeOf } from '../regions/codes.js';
 import { COMPLEX_FIELDS } from '../search/complexSearch.js';
@@ -22,27 +23,25 @@ const districtsIn = (districts, region) => {
 // An unknown figure is NaN here, and null once it is JSON.
 const presentAreaTypes = ({ columns, rows }) =>
   rows
-    .filter(row => !Number.isNaN(columns.areaCm2[row]))
+    .filter(row => !Number.isNaN(columns.areaCm2.values[row]))
     .map(row => ({
-      areaType: areaTypeOf(columns.areaCm2[row]),
-      areaM2: toM2(columns.areaCm2[row]),
-      priceKrw: columns.priceKrw[row],
-      jeonseRatio: columns.jeonseRatio[row],
-      gapKrw: columns.gapKrw[row],
-      rooms: columns.rooms[row],
+      areaType: areaTypeOf(columns.areaCm2.values[row]),
+      areaM2: toM2(columns.areaCm2.values[row]),
+      priceKrw: columns.priceKrw.values[row],
+      jeonseRatio: columns.jeonseRatio.values[row],
+      gapKrw: columns.gapKrw.values[row],
+      rooms: columns.rooms.values[row],
       roomsEstimated: Boolean(columns.roomsEstimated[row]),
     }));
 
 // A complex that was just deleted is in the rows until the next refresh.
 const presentMatches = async (db, matches) => {
   const ids = matches.map(match => match.id);
-  const rows = ids.length
-    ? await db
-        .selectFrom('complexes')
-        .select(COMPLEX_FIELDS)
-        .where('id', 'in', ids)
-        .execute()
-    : [];
+  const rows = await db
+    .selectFrom('complexes')
+    .select(COMPLEX_FIELDS)
+    .where(anyOf(db, 'id', ids))
+    .execute();
   const complexes = new Map(rows.map(row => [row.id, row]));
   return matches
     .filter(match => complexes.has(match.id))

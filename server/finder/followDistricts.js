@@ -1,25 +1,33 @@
 // Keeps this process's copy of the finder rows in step with the store. It
 // replaces one district at a time, and lets requests run in between.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
+import { Mutex } from 'async-mutex';
 import { areaTypeOf } from '../../domain/area.js';
 import { districtsOf } from '../prices/regionScope.js';
-import { unpackRows } from './columns.js';
+import { indexedColumn, unpackRows } from './columns.js';
 import { followRooms } from './followRooms.js';
+import { fillIndex } from './rangeIndex.js';
 import { roomsOf } from './rooms.js';
 
-const CATCH_UP_MS = 250;
+const IDLE_MS = 250;
+// A refresh marks most listings as changed without changing their rooms. No
+// request waits for that backlog, which is worked off with pauses this long.
+const BACKLOG_PAUSE_MS = 40;
 
 const withRooms = (columns, listed) => {
   const { complexId, areaCm2 } = columns;
-  const rooms = new Float32Array(complexId.length).fill(NaN);
+  const allot = (Values, length) => new Values(length);
+  const rooms = indexedColumn(Float32Array, complexId.length, allot);
   const roomsEstimated = new Uint8Array(complexId.length);
-  areaCm2.forEach((area, row) => {
-    if (!Number.isNaN(area)) {
-      const found = roomsOf(listed.get(complexId[row]), areaTypeOf(area));
-      rooms[row] = found.rooms;
-      roomsEstimated[row] = Number(found.roomsEstimated);
-    }
+  areaCm2.values.forEach((area, row) => {
+    const found = roomsOf(listed.get(complexId[row]), areaTypeOf(area));
+    rooms.values[row] = Number.isNaN(area) ? NaN : found.rooms;
+    roomsEstimated[row] = Number(found.roomsEstimated);
   });
+  fillIndex(rooms);
   return { ...columns, rooms, roomsEstimated };
 };
 
@@ -30,6 +38,8 @@ export const followDistricts = app => {
   const { signal } = closing;
   const districts = new Map();
   const versions = new Map();
+  const turn = new Mutex();
+  let behind = false;
 
   const rooms = followRooms(db, {
     signal,
@@ -49,27 +59,37 @@ export const followDistricts = app => {
     await nextTurn(null, { signal });
   };
 
-  const current = app.versions.cached(['prices', 'listings'], async () => {
-    await rooms.catchUp();
-    const stored = await db
-      .selectFrom('districtFigures')
-      .select(['code', 'version'])
-      .execute();
-    for (const { code, version } of stored) {
-      if (versions.get(code) !== version) {
-        await load(code);
+  const storedVersions = app.versions.cached(['prices'], () =>
+    db.selectFrom('districtFigures').select(['code', 'version']).execute(),
+  );
+
+  const advance = () =>
+    turn.runExclusive(async () => {
+      behind = await rooms.advance();
+      for (const { code, version } of await storedVersions()) {
+        if ((versions.get(code) ?? 0) < version) {
+          await load(code);
+        }
+      }
+      return districts;
+    });
+  const current = app.versions.cached(['prices', 'listings'], advance);
+
+  const follow = async () => {
+    while (!signal.aborted) {
+      try {
+        const pause = behind ? BACKLOG_PAUSE_MS : IDLE_MS;
+        await sleep(pause, null, { signal, ref: false });
+        await (behind ? advance() : current());
+      } catch {
+        // The next request meets the failure again, and reports it.
       }
     }
-    return districts;
-  });
-  // A failure here is met again, and reported, by the next request.
-  const catchUpQuietly = () => current().catch(() => {});
-
-  const timer = setInterval(catchUpQuietly, CATCH_UP_MS).unref();
+  };
+  const following = follow();
   app.addHook('onClose', async () => {
     closing.abort();
-    clearInterval(timer);
-    await catchUpQuietly();
+    await following;
   });
   return current;
 };

@@ -58,15 +58,16 @@ export const followRooms = (db, { signal, onChange }) => {
     return latest ?? { version: 0, listingId: 0 };
   };
 
-  const catchUp = async () => {
+  // Takes in one batch of changes, and tells whether more are waiting.
+  const advance = async () => {
     position ??= await readAll();
-    let changes = await changesAfter(db, position);
-    while (changes.length) {
+    const changes = await changesAfter(db, position);
+    if (changes.length) {
       await reread(changes);
       position = changes.at(-1);
-      changes = await changesAfter(db, position);
     }
+    return changes.length === BATCH;
   };
 
-  return { listed, catchUp };
+  return { listed, advance };
 };

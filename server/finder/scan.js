@@ -1,55 +1,35 @@
-// Finds the complexes that have a row inside every range. Each range narrows a
-// list of row numbers, reading one column from end to end.
+// Finds the complexes that have a row inside every range.
 import { largestFirst } from './columns.js';
+import { keepWithin } from './rangeIndex.js';
+import { countRuns, nextRow } from './rowSets.js';
+
+const EVERY_BIT = -1;
 
 // Shared between scans, which never wait and so never overlap.
-let everyRow = new Int32Array(0);
-let keptRows = new Int32Array(0);
+let kept = new Int32Array(0);
+let spare = new Int32Array(0);
 
-// Counting without a branch is several times quicker on unpredictable values.
-const narrow = (values, min, max, rows, count, kept) => {
-  let keptCount = 0;
-  for (let at = 0; at < count; at += 1) {
-    const row = rows[at];
-    kept[keptCount] = row;
-    keptCount += +(values[row] >= min) * +(values[row] <= max);
-  }
-  return keptCount;
-};
-
+// The set of matching rows, or false where one range alone rules them all out.
 const matchingRows = (columns, ranges) => {
-  let count = columns.complexId.length;
-  if (everyRow.length < count) {
-    everyRow = new Int32Array(2 * count).map((zero, row) => row);
-    keptRows = new Int32Array(everyRow.length);
+  const words = columns.lastRows.length;
+  if (kept.length < words) {
+    kept = new Int32Array(2 * words);
+    spare = new Int32Array(2 * words);
   }
-  let rows = everyRow;
-  for (const { column, min, max } of ranges) {
-    count = narrow(columns[column], min, max, rows, count, keptRows);
-    rows = keptRows;
-  }
-  return rows.subarray(0, count);
-};
-
-const countComplexes = ({ complexId }, rows) => {
-  let count = 0;
-  let previous = 0;
-  for (let at = 0; at < rows.length; at += 1) {
-    const id = complexId[rows[at]];
-    count += +(id !== previous);
-    previous = id;
-  }
-  return count;
+  kept.fill(EVERY_BIT, 0, words);
+  const narrow = range => keepWithin(columns[range.column], range, kept, spare);
+  return ranges.every(narrow) && kept;
 };
 
 // Merges a district's matches into `page`, which stays sorted and within `size`.
 const addToPage = (page, columns, rows, { after, size }) => {
+  const end = columns.complexId.length;
   let match;
-  for (let at = 0; at < rows.length; at += 1) {
-    const row = rows[at];
+  let row = nextRow(rows, 0, end);
+  for (; row < end; row = nextRow(rows, row + 1, end)) {
     const id = columns.complexId[row];
     if (id !== match?.id) {
-      const households = columns.households[row] || 0;
+      const households = columns.households.values[row] || 0;
       match = { id, households, columns, rows: [] };
       if (page.length === size && largestFirst(page.at(-1), match) < 0) {
         return;
@@ -70,8 +50,10 @@ export const scan = (districts, ranges, paging) => {
   let count = 0;
   for (const columns of districts) {
     const rows = matchingRows(columns, ranges);
-    count += countComplexes(columns, rows);
-    addToPage(page, columns, rows, paging);
+    if (rows) {
+      count += countRuns(rows, columns.lastRows);
+      addToPage(page, columns, rows, paging);
+    }
   }
   return { count, page };
 };
