@@ -27,7 +27,7 @@ const describeRoute = ({ schema, url, route: { config } }) => ({
   schema: {
     ...schema,
     tags: [url.split('/')[1]],
-    description: `Caller: ${CALLERS[config.access]}`,
+    description: `Caller: ${CALLERS[config.access]} ${schema.description ?? ''}`,
     security: config.access === 'guest' ? [] : [{ bearer: [] }],
     ...(config.form && { body: convertSchema(config.form) }),
     response: {
