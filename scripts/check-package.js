@@ -10,7 +10,8 @@ import { launchBrowser } from '../e2e/support/browser.js';
 import { spawnServer } from '../server/testing/commands.js';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'listing-install-'));
-const npm = (...args) => execFileSync('npm', [...args, '--loglevel=error'], { stdio: 'inherit' });
+const npm = (...args) =>
+  execFileSync('npm', [...args, '--loglevel=error'], { stdio: 'inherit' });
 
 const packTarball = () => {
   npm('pack', '--pack-destination', folder);
@@ -23,7 +24,11 @@ const lookAtMap = async address => {
     const page = await browser.newPage({ locale: 'en-US' });
     await page.goto(address);
     await page.getByText('Sample data').first().waitFor();
-    await page.locator('.maplibregl-marker').getByText(/^\d+%$/).first().waitFor();
+    await page
+      .locator('.maplibregl-marker')
+      .getByText(/^\d+%$/)
+      .first()
+      .waitFor();
     await page.goto(`${address}/console/`);
     await page.getByLabel('Password').waitFor();
   } finally {

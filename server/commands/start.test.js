@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually, runCommand, startServerProcess } from '../testing/commands.js';
+import {
+  eventually,
+  runCommand,
+  startServerProcess,
+} from '../testing/commands.js';
 import { done } from '../testing/seedMarket.js';
 import { writeSmallTown } from '../testing/smallTown.js';
 import { TODAY } from '../testing/testServer.js';
@@ -15,7 +19,9 @@ const emptyStore = async t => {
 };
 
 const signInAsPrinted = ({ call, output }, role) => {
-  const [, email, password] = new RegExp(`^${role} +(\\S+) +(\\S+)$`, 'm').exec(output);
+  const [, email, password] = new RegExp(`^${role} +(\\S+) +(\\S+)$`, 'm').exec(
+    output,
+  );
   return call('POST /auth/signin', { body: { email, password } });
 };
 
@@ -23,24 +29,36 @@ test('start serves a sample until real data is loaded, and none of it stays', as
   const env = await emptyStore(t);
   const server = await startServerProcess(t, env, ['start']);
   const { call } = server;
-  const itemsOf = async (route, token) => (await done(call(route, { token }))).items;
+  const itemsOf = async (route, token) =>
+    (await done(call(route, { token }))).items;
 
   const { sample, data } = await done(call('GET /status'));
-  assert.deepEqual([sample, data.latestDealDate, data.refreshFailed], ['generated', TODAY, false]);
+  assert.deepEqual(
+    [sample, data.latestDealDate, data.refreshFailed],
+    ['generated', TODAY, false],
+  );
   assert.ok((await itemsOf(CENTRAL_SEOUL)).length >= 10);
   assert.ok((await itemsOf('GET /addresses?q=청운동')).length);
 
   const seeker = await done(signInAsPrinted(server, 'Seeker'));
   assert.equal((await itemsOf('GET /proposals', seeker.token)).length, 1);
-  for (const [role, verified] of [['Verified agent', true], ['Unverified agent', false]]) {
+  for (const [role, verified] of [
+    ['Verified agent', true],
+    ['Unverified agent', false],
+  ]) {
     const { token } = await done(signInAsPrinted(server, role));
-    assert.equal((await done(call('GET /offices/mine', { token }))).verified, verified);
+    assert.equal(
+      (await done(call('GET /offices/mine', { token }))).verified,
+      verified,
+    );
   }
   const [, password] = /^Operator .* (\S+)$/m.exec(server.output);
   await done(call('POST /operator/signin', { body: { password } }));
 
   await runCommand(['load', (await writeSmallTown(env.DATA_DIR)).folder], env);
-  await eventually(async () => assert.equal((await done(call('GET /status'))).sample, false));
+  await eventually(async () =>
+    assert.equal((await done(call('GET /status'))).sample, false),
+  );
   assert.deepEqual(await itemsOf(CENTRAL_SEOUL), []);
   assert.equal((await signInAsPrinted(server, 'Seeker')).status, 401);
 });
@@ -49,8 +67,13 @@ test('start --try builds on the given files, and leaves the real store empty', a
   const env = await emptyStore(t);
   const { folder, dong } = await writeSmallTown(env.DATA_DIR);
   const trial = await startServerProcess(t, env, ['start', '--try', folder]);
-  const { items } = await done(trial.call('GET /map/listings?bbox=126,37,128,38'));
-  assert.deepEqual(new Set(items.map(item => item.regionName.split(' ').at(-1))), new Set([dong.name]));
+  const { items } = await done(
+    trial.call('GET /map/listings?bbox=126,37,128,38'),
+  );
+  assert.deepEqual(
+    new Set(items.map(item => item.regionName.split(' ').at(-1))),
+    new Set([dong.name]),
+  );
   assert.equal((await done(trial.call('GET /status'))).sample, 'realPrices');
 
   const real = await startServerProcess(t, env);

@@ -36,29 +36,43 @@ test('on SIGTERM a request under way is answered, and the exit is clean', async 
 
   const ended = server.stop('SIGTERM');
   await sleep(200);
-  slow.end(JSON.stringify({ email: 'a@example.com', password: 'long enough', displayName: '하늘' }));
+  slow.end(
+    JSON.stringify({
+      email: 'a@example.com',
+      password: 'long enough',
+      displayName: '하늘',
+    }),
+  );
   const [reply] = await once(slow, 'response');
   assert.equal(reply.resume().statusCode, 201);
   assert.equal((await ended).code, 0);
 });
 
-test('a full disk is named, loses nothing, and passes', needsEmbedded, async t => {
-  const market = await seedMarket(await startTestServer(t));
-  const limitPages = pages =>
-    market.db.transaction().execute(trx => sql`pragma max_page_count = ${sql.lit(pages)}`.execute(trx));
+test(
+  'a full disk is named, loses nothing, and passes',
+  needsEmbedded,
+  async t => {
+    const market = await seedMarket(await startTestServer(t));
+    const limitPages = pages =>
+      market.db
+        .transaction()
+        .execute(trx =>
+          sql`pragma max_page_count = ${sql.lit(pages)}`.execute(trx),
+        );
 
-  await limitPages(1);
-  const kept = [];
-  let reply = await market.post();
-  while (reply.status === 201 && kept.length < 1000) {
-    kept.push(reply.body);
-    reply = await market.post();
-  }
-  assert.equal(await outcome(reply), '507 disk_full');
+    await limitPages(1);
+    const kept = [];
+    let reply = await market.post();
+    while (reply.status === 201 && kept.length < 1000) {
+      kept.push(reply.body);
+      reply = await market.post();
+    }
+    assert.equal(await outcome(reply), '507 disk_full');
 
-  await limitPages(1_000_000);
-  await assertAllKept(market, [...kept, await done(market.post())]);
-});
+    await limitPages(1_000_000);
+    await assertAllKept(market, [...kept, await done(market.post())]);
+  },
+);
 
 test('the log of a failure holds no token, password or address', async t => {
   const { db, env, seeker } = await seedMarket(await startTestServer(t));
@@ -66,15 +80,27 @@ test('the log of a failure holds no token, password or address', async t => {
   await db.schema.alterTable('users').renameTo('missing').execute();
 
   const replies = [
-    await server.call('POST /auth/signin', { body: { email: seeker.email, password: 'my-password' } }),
-    await server.call('GET /jeonse-checks?q=my-address', { token: seeker.token }),
+    await server.call('POST /auth/signin', {
+      body: { email: seeker.email, password: 'my-password' },
+    }),
+    await server.call('GET /jeonse-checks?q=my-address', {
+      token: seeker.token,
+    }),
     await server.call('GET /addresses?q=my-address'),
   ];
-  assert.deepEqual(replies.map(({ status }) => status), [500, 500, 200]);
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [500, 500, 200],
+  );
 
   const { output } = await server.stop();
   assert.match(output, /POST \/auth\/signin/);
-  for (const secret of ['my-password', 'my-address', seeker.token, seeker.email]) {
+  for (const secret of [
+    'my-password',
+    'my-address',
+    seeker.token,
+    seeker.email,
+  ]) {
     assert.ok(!output.includes(secret), secret);
   }
 });

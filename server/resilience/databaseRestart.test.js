@@ -23,7 +23,10 @@ test(
     await traffic.nextSuccess();
     await assertAllKept(market, await traffic.stop());
 
-    const stored = await market.db.selectFrom('listings').select('id').execute();
+    const stored = await market.db
+      .selectFrom('listings')
+      .select('id')
+      .execute();
     await eventually(async () => {
       const { body } = await server.call('GET /map/pins?bbox=126,37,128,38');
       assert.equal(body.total, stored.length);

@@ -22,27 +22,47 @@ const contentsOf = async db => {
   return contents;
 };
 
-test('the embedded store moves to PostgreSQL whole, and works there', needsPostgres, async t => {
-  const target = await startTestServer(t);
-  const location = realStoreLocation({ dataDir: target.env.DATA_DIR });
-  const embedded = { db: await openStore(location), location, clock: target.clock };
-  const { folder } = await writeSmallTown(target.env.DATA_DIR);
-  await fillSample(embedded, { paths: [folder], password: PASSWORD, load: paths => loadPaths(embedded, paths) });
-  const before = await contentsOf(embedded.db);
-  const move = () => runCommand(['move-to-postgres'], target.env);
+test(
+  'the embedded store moves to PostgreSQL whole, and works there',
+  needsPostgres,
+  async t => {
+    const target = await startTestServer(t);
+    const location = realStoreLocation({ dataDir: target.env.DATA_DIR });
+    const embedded = {
+      db: await openStore(location),
+      location,
+      clock: target.clock,
+    };
+    const { folder } = await writeSmallTown(target.env.DATA_DIR);
+    await fillSample(embedded, {
+      paths: [folder],
+      password: PASSWORD,
+      load: paths => loadPaths(embedded, paths),
+    });
+    const before = await contentsOf(embedded.db);
+    const move = () => runCommand(['move-to-postgres'], target.env);
 
-  assert.match((await move()).output, /stop the server first/);
-  await embedded.db.destroy();
+    assert.match((await move()).output, /stop the server first/);
+    await embedded.db.destroy();
 
-  const moved = await move();
-  assert.equal(moved.code, 0, moved.output);
-  assert.ok(before.deals.length && before.proposals.length);
-  assert.deepEqual(await contentsOf(target.db), before);
+    const moved = await move();
+    assert.equal(moved.code, 0, moved.output);
+    assert.ok(before.deals.length && before.proposals.length);
+    assert.deepEqual(await contentsOf(target.db), before);
 
-  const { token } = await done(target.call('POST /auth/signin', { body: { ...SAMPLE_ACCOUNTS.agent, password: PASSWORD } }));
-  const { items } = await done(target.call('GET /map/listings?bbox=126,37,128,38'));
-  const another = await done(target.call('POST /listings', { token, body: items[0] }));
-  assert.equal(another.id, before.listings.length + 1);
+    const { token } = await done(
+      target.call('POST /auth/signin', {
+        body: { ...SAMPLE_ACCOUNTS.agent, password: PASSWORD },
+      }),
+    );
+    const { items } = await done(
+      target.call('GET /map/listings?bbox=126,37,128,38'),
+    );
+    const another = await done(
+      target.call('POST /listings', { token, body: items[0] }),
+    );
+    assert.equal(another.id, before.listings.length + 1);
 
-  assert.match((await move()).output, /move into an empty one/);
-});
+    assert.match((await move()).output, /move into an empty one/);
+  },
+);

@@ -9,14 +9,19 @@ const PATIENCE_MS = 60_000;
 
 // `ended` gives { code, output } once the process has gone.
 export const spawnCommand = (args, env, program = CLI) => {
-  const child = spawn(process.execPath, [program, ...args], { env: { ...process.env, ...env } });
+  const child = spawn(process.execPath, [program, ...args], {
+    env: { ...process.env, ...env },
+  });
   const run = { child, output: '' };
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => {
       run.output += text;
     });
   }
-  run.ended = once(child, 'close').then(([code]) => ({ code, output: run.output }));
+  run.ended = once(child, 'close').then(([code]) => ({
+    code,
+    output: run.output,
+  }));
   run.stop = (signal = 'SIGTERM') => {
     child.kill(signal);
     return run.ended;
@@ -27,23 +32,32 @@ export const spawnCommand = (args, env, program = CLI) => {
 export const runCommand = (args, env) => spawnCommand(args, env).ended;
 
 // Gives a function like a test server's `call`, over HTTP.
-export const callerOf = address => async (route, { token, body, headers } = {}) => {
-  const [method, url] = route.split(/ (.*)/s);
-  const reply = await fetch(address + url, {
-    method,
-    body: body && JSON.stringify(body),
-    headers: {
-      ...(body && { 'content-type': 'application/json' }),
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...headers,
-    },
-  });
-  return { status: reply.status, body: reply.status === 204 ? '' : await reply.json() };
-};
+export const callerOf =
+  address =>
+  async (route, { token, body, headers } = {}) => {
+    const [method, url] = route.split(/ (.*)/s);
+    const reply = await fetch(address + url, {
+      method,
+      body: body && JSON.stringify(body),
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
+    });
+    return {
+      status: reply.status,
+      body: reply.status === 204 ? '' : await reply.json(),
+    };
+  };
 
 // Starts a serving command on a free port, and waits until it listens.
 export const spawnServer = async (env, args = ['server'], program = CLI) => {
-  const run = spawnCommand(args, { ...env, PORT: '0', HOST: '127.0.0.1' }, program);
+  const run = spawnCommand(
+    args,
+    { ...env, PORT: '0', HOST: '127.0.0.1' },
+    program,
+  );
   const address = await new Promise((resolve, reject) => {
     run.child.stdout.on('data', () => {
       const announced = /(http:\S+)\/openapi/.exec(run.output);

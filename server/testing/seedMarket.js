@@ -14,7 +14,7 @@ export const APPLICATION = {
   phone: '02-123-4567',
 };
 
-const WANTED = {
+export const WANTED = {
   dongCodes: [CHEONGUN.code],
   type: 'apartment',
   dealType: 'sale',

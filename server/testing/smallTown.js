@@ -11,8 +11,18 @@ export const writeSmallTown = async parent => {
   const folder = path.join(parent, 'town');
   const dice = createDice(7);
   const dong = SEOUL_DONGS.at(-1);
-  const complexes = inventComplexes(dice, dong, { count: 12, types: ['apartment', 'officetel', 'villa'] });
+  const complexes = inventComplexes(dice, dong, {
+    count: 12,
+    types: ['apartment', 'officetel', 'villa'],
+  });
   await mkdir(folder);
-  await writeOfficialFiles(folder, { dice, dongs: [SEOUL_DONGS[0], dong], complexes, today: TODAY, days: 400, turnover: 0.1 });
+  await writeOfficialFiles(folder, {
+    dice,
+    dongs: [SEOUL_DONGS[0], dong],
+    complexes,
+    today: TODAY,
+    days: 400,
+    turnover: 0.1,
+  });
   return { folder, dong, complexes };
 };

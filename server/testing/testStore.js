@@ -10,7 +10,9 @@ export const needsPostgres = {
   skip: !TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set',
 };
 
-export const needsEmbedded = { skip: Boolean(TEST_DATABASE_URL) && 'for the embedded store only' };
+export const needsEmbedded = {
+  skip: Boolean(TEST_DATABASE_URL) && 'for the embedded store only',
+};
 
 const administer = async statement => {
   const client = new pg.Client(TEST_DATABASE_URL);

@@ -14,8 +14,18 @@ export const keepPosting = ({ agent, complex }, { call }) => {
   const write = async () => {
     for (let calls = 0; !stopped && calls < MOST_CALLS_EACH; calls += 1) {
       priceKrw += 1;
-      const body = { complexId: complex.id, areaM2: 84, rooms: 3, floor: 5, dealType: 'sale', priceKrw };
-      const reply = await call('POST /listings', { token: agent.token, body }).catch(() => null);
+      const body = {
+        complexId: complex.id,
+        areaM2: 84,
+        rooms: 3,
+        floor: 5,
+        dealType: 'sale',
+        priceKrw,
+      };
+      const reply = await call('POST /listings', {
+        token: agent.token,
+        body,
+      }).catch(() => null);
       await (reply?.status === 201 ? acknowledged.push(reply.body) : sleep(20));
     }
   };
@@ -42,6 +52,12 @@ export const assertAllKept = async ({ db }, acknowledged) => {
     .select(['id', 'priceKrw', 'listingId'])
     .execute();
   const prices = new Map(rows.map(row => [row.id, row.priceKrw]));
-  assert.deepEqual(acknowledged.filter(({ id, priceKrw }) => prices.get(id) !== priceKrw), []);
-  assert.deepEqual(rows.filter(row => row.listingId === null), []);
+  assert.deepEqual(
+    acknowledged.filter(({ id, priceKrw }) => prices.get(id) !== priceKrw),
+    [],
+  );
+  assert.deepEqual(
+    rows.filter(row => row.listingId === null),
+    [],
+  );
 };
