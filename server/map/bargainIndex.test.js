@@ -9,6 +9,7 @@ import { pinsIn } from './pins.js';
 import { bestEntries, nearestEntries } from './rankedEntries.js';
 
 const M = 1_000_000;
+const PIN = { pinWidth: 76, pinHeight: 46 };
 const whole = (min, max) => fc.noBias(fc.integer({ min, max }));
 const sometimes = value => fc.oneof(fc.constant(), fc.constant(), value);
 
@@ -150,7 +151,7 @@ test('pins count the bargains in view and lead with the best', () => {
   let capped = 0;
   forEveryView(fc.constantFrom(40, 390), (given, tree, search, width) => {
     const expected = inView(given);
-    const { items, total, more } = pinsIn(tree, { ...search, width });
+    const { items, total, more } = pinsIn(tree, { ...search, ...PIN, width });
     assert.equal(items[0]?.id, expected[0]?.id);
     assert.ok(
       more
@@ -166,6 +167,19 @@ test('pins count the bargains in view and lead with the best', () => {
     }
   });
   assert.ok(capped > 0);
+});
+
+test('no pin covers another', () => {
+  forEveryView(whole(320, 800), ({ box }, tree, search, width) => {
+    const { items } = pinsIn(tree, { ...search, ...PIN, width });
+    const points = units =>
+      (Math.abs(units) * width) / Math.max(box.east - box.west, 1);
+    const covers = (a, b) =>
+      a !== b &&
+      points(toX(a.lng) - toX(b.lng)) < PIN.pinWidth &&
+      points(toY(a.lat) - toY(b.lat)) < PIN.pinHeight * EAST_STEP;
+    assert.ok(!items.some(a => items.some(b => covers(a, b))));
+  });
 });
 
 test('the nearest bargains are the nearest', () => {

@@ -1,11 +1,16 @@
-// Keeps this process's index in step with the store. It reads only the listings
-// that changed, a batch at a time, and lets requests run between batches.
+// Keeps this process's index in step with the store, a small batch of changed
+// listings at a time. A request waits for one batch, so that an agent sees their
+// edit at once. It never waits for a backlog, such as the daily refresh leaves.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oldestShownUpdate } from '../../domain/discount.js';
 import { isPublic, selectListings } from '../figures/listingQuery.js';
 import { createBargainIndex } from './bargainIndex.js';
 
-const BATCH = 400;
+// About a millisecond's work.
+const BATCH = 100;
+// Until the index is whole, no map request can be answered between batches.
+const FIRST_BATCH = 1000;
+const SWEEP_BATCH = 2000;
 const CATCH_UP_MS = 250;
 
 const changed =
@@ -17,14 +22,14 @@ const changed =
       tuple(version, listingId),
     );
 
-const changesAfter = (db, position) =>
+const changesAfter = (db, position, limit) =>
   db
     .selectFrom('listingFigures')
     .select(['version', 'listingId'])
     .where(changed('>', position))
     .orderBy('version')
     .orderBy('listingId')
-    .limit(BATCH)
+    .limit(limit)
     .execute();
 
 const bargainsAmong = ({ db, clock }, changes) =>
@@ -36,7 +41,8 @@ const bargainsAmong = ({ db, clock }, changes) =>
     .where(isPublic(clock))
     .execute();
 
-const dropExpired = async (index, today) => {
+// Pauses after each batch.
+function* dropExpired(index, today) {
   const oldest = oldestShownUpdate(today);
   const expired = [];
   let seen = 0;
@@ -45,54 +51,87 @@ const dropExpired = async (index, today) => {
       expired.push(id);
     }
     seen += 1;
-    if (seen % BATCH === 0) {
+    if (seen % SWEEP_BATCH === 0) {
       index.replace(expired.splice(0), []);
-      await nextTurn();
+      yield;
     }
   }
   index.replace(expired, []);
-};
+}
 
-// Gives a function that resolves to the index, once it is up to date.
+// Gives a function that resolves to the index.
 export const followListings = app => {
   const index = createBargainIndex();
   let position = { version: 0, listingId: 0 };
-  let closing = false;
+  // The version that has been read to its end, or -1 until the first has.
+  let reached = -1;
   let sweptOn = app.clock.today();
-  let sweep;
+  let sweep = null;
+  let backlog = false;
+  let stepping = null;
 
-  const caughtUp = app.versions.cached(['listings'], async () => {
-    while (!closing) {
-      const changes = await changesAfter(app.db, position);
-      if (!changes.length) {
-        return;
-      }
+  // Each of these two does one batch, and tells whether more is left.
+  const readChanges = async () => {
+    const version = app.versions.current('listings');
+    const limit = reached < 0 ? FIRST_BATCH : BATCH;
+    const changes = await changesAfter(app.db, position, limit);
+    if (changes.length) {
       index.replace(
         changes.map(change => change.listingId),
         await bargainsAmong(app, changes),
       );
       position = changes.at(-1);
+    }
+    if (changes.length < limit) {
+      reached = version;
+    }
+    return changes.length === limit;
+  };
+  const sweepSome = () => {
+    if (sweptOn !== app.clock.today()) {
+      sweptOn = app.clock.today();
+      sweep = dropExpired(index, sweptOn);
+    }
+    return sweep?.next().done === false;
+  };
+
+  const takeStep = async () => {
+    const changesLeft = await readChanges();
+    backlog = sweepSome() || changesLeft;
+    if (backlog) {
       await nextTurn();
     }
-  });
-  // A failure here is met again, and reported, by the next request.
-  const catchUpQuietly = () => caughtUp().catch(() => {});
+  };
+  const step = () =>
+    (stepping ??= takeStep().finally(() => {
+      stepping = null;
+    }));
+  const lacks = version => reached < version || sweptOn !== app.clock.today();
 
-  const timer = setInterval(catchUpQuietly, CATCH_UP_MS).unref();
+  let closing = false;
+  let timer;
+  const keepUp = async () => {
+    try {
+      while (!closing && (backlog || lacks(app.versions.current('listings')))) {
+        await step();
+      }
+    } catch (error) {
+      app.log.warn(`The map is behind the store: ${error.message}`);
+    }
+    timer = closing ? undefined : setTimeout(keepUp, CATCH_UP_MS).unref();
+  };
+  timer = setTimeout(keepUp, CATCH_UP_MS).unref();
   app.addHook('onClose', async () => {
     closing = true;
-    clearInterval(timer);
-    await catchUpQuietly();
+    clearTimeout(timer);
+    await Promise.allSettled([stepping]);
   });
 
   return async () => {
-    const today = app.clock.today();
-    if (today !== sweptOn) {
-      sweptOn = today;
-      sweep = catchUpQuietly().then(() => dropExpired(index, today));
+    const wanted = app.versions.current('listings');
+    while (reached < 0 || (!backlog && lacks(wanted))) {
+      await step();
     }
-    await sweep;
-    await caughtUp();
     return index;
   };
 };

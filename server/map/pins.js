@@ -14,8 +14,6 @@ import {
 import { byRank } from './quadtree.js';
 
 const SQUARE_POINTS = 50;
-const PIN_WIDTH_POINTS = 76;
-const PIN_HEIGHT_POINTS = 46;
 const MAX_SQUARES_ACROSS = 32;
 // Under a filter, entries are counted one by one. After this many, each square
 // counts only a few and says that it has more, so a wide view stays quick.
@@ -104,9 +102,7 @@ const groupBySquare = (root, { box, filter, side }) => {
   return [...groups.values()].filter(group => group.count);
 };
 
-const mergeCovered = (groups, unitsPerPoint) => {
-  const width = PIN_WIDTH_POINTS * unitsPerPoint;
-  const height = PIN_HEIGHT_POINTS * unitsPerPoint * EAST_STEP;
+const mergeCovered = (groups, width, height) => {
   const kept = [];
   for (const group of groups.sort((a, b) => byRank(a.best, b.best))) {
     const { x, y } = group.best;
@@ -132,6 +128,7 @@ const presentPin = ({ best, count, more, west, south, east, north }) => {
     lat: toLat(best.y),
     lng: toLng(best.x),
     pct: Math.round(best.pct),
+    priceKrw: best.priceKrw,
     backed: best.backed,
     count,
     more,
@@ -143,8 +140,8 @@ const presentPin = ({ best, count, more, west, south, east, north }) => {
   };
 };
 
-// `width` is that of the map on screen, in points.
-export const pinsIn = (root, { box, filter, width }) => {
+// `width` is that of the map on screen. It and the pin's size are in points.
+export const pinsIn = (root, { box, filter, width, pinWidth, pinHeight }) => {
   const across = Math.max(box.east - box.west, 1);
   const longest = Math.max(across, box.north - box.south);
   const unitsPerPoint = Math.max(
@@ -153,7 +150,11 @@ export const pinsIn = (root, { box, filter, width }) => {
   );
   const side = 2 ** Math.round(Math.log2(SQUARE_POINTS * unitsPerPoint));
   const groups = groupBySquare(root, { box, filter, side });
-  const items = mergeCovered(groups, unitsPerPoint).map(presentPin);
+  const items = mergeCovered(
+    groups,
+    pinWidth * unitsPerPoint,
+    pinHeight * unitsPerPoint * EAST_STEP,
+  ).map(presentPin);
   return {
     items,
     next: null,

@@ -14,6 +14,10 @@ export const bestEntries = (root, { box, filter, after, limit }) => {
       queue.push({ key: node.key, best: node.best, node, at: 0 });
     }
   };
+  const isWanted = entry =>
+    holds(box, entry) &&
+    filter.passes(entry) &&
+    (!after || byRank(after, entry) < 0);
 
   offer(root);
   while (queue.length && found.length < limit) {
@@ -22,16 +26,16 @@ export const bestEntries = (root, { box, filter, after, limit }) => {
       node.children.forEach(offer);
       continue;
     }
-    if (
-      holds(box, best) &&
-      filter.passes(best) &&
-      (!after || byRank(after, best) < 0)
-    ) {
+    if (isWanted(best)) {
       found.push(best);
     }
-    if (at + 1 < node.count) {
-      const next = node.entries[at + 1];
-      queue.push({ key: next.key, best: next, node, at: at + 1 });
+    let next = at + 1;
+    while (next < node.count && !isWanted(node.entries[next])) {
+      next += 1;
+    }
+    if (next < node.count) {
+      const entry = node.entries[next];
+      queue.push({ key: entry.key, best: entry, node, at: next });
     }
   }
   return found;

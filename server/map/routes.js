@@ -91,6 +91,8 @@ export default async app => {
       query: {
         bbox,
         width: { ...between('integer', 1, 10_000), default: 390 },
+        pinWidth: { ...between('integer', 40, 200), default: 76 },
+        pinHeight: { ...between('integer', 40, 200), default: 46 },
       },
       required: ['bbox'],
     },
@@ -99,6 +101,8 @@ export default async app => {
         box: readBox(query.bbox),
         filter: entryFilter(query),
         width: query.width,
+        pinWidth: query.pinWidth,
+        pinHeight: query.pinHeight,
       }),
   );
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays } from '../../domain/dates.js';
 import { refreshFigures } from '../figures/refreshFigures.js';
 import { listingsChanged } from '../figures/storeFigures.js';
@@ -96,6 +97,39 @@ test('new deals and a new position reach the map', async t => {
   await refreshFigures(server);
   assert.equal((await get('pins')).items[0].lat, 37.6);
 });
+
+test(
+  'a request is answered during a long catch-up, which then ends right',
+  { timeout: 60_000 },
+  async t => {
+    const { server, post, get } = await start(t);
+    await post();
+    assert.equal((await get('pins')).total, 1);
+    const { id, ...copy } = await server.db
+      .selectFrom('listings')
+      .selectAll()
+      .executeTakeFirst();
+    await server.db.transaction().execute(async trx => {
+      const added = await trx
+        .insertInto('listings')
+        .values(Array(1200).fill(copy))
+        .returning('id')
+        .execute();
+      await listingsChanged(trx, server.clock, [
+        id,
+        ...added.map(row => row.id),
+      ]);
+    });
+
+    let { total } = await get('pins');
+    assert.ok(total < 1201, 'The request waited for the whole backlog');
+    while (total < 1201) {
+      await nextTurn(undefined, { signal: t.signal });
+      ({ total } = await get('pins'));
+    }
+    assert.equal(total, 1201);
+  },
+);
 
 test('each filter narrows the list and the pins alike', async t => {
   const { server, post, shown, get } = await start(t);
