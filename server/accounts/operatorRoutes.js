@@ -35,7 +35,10 @@ export const operatorRoutes = async app => {
       config: { access: 'operator' },
       schema: { summary: "Revoke this operator's token" },
     },
-    signOut,
+    async (request, reply) => {
+      await logAction(db, clock, 'signOut', { from: request.ip });
+      return signOut(request, reply);
+    },
   );
 
   app.post(

@@ -38,6 +38,8 @@ const CODE_BY_STATUS = {
 };
 const DISK_FULL_CODES = ['SQLITE_FULL', 'ENOSPC', '53100'];
 
+export const isDiskFull = ({ code }) => DISK_FULL_CODES.includes(code);
+
 const schemaFields = problems =>
   Object.fromEntries(
     problems.map(({ instancePath, params, message }) => [
@@ -60,7 +62,7 @@ const asApiError = error => {
       error.message,
     );
   }
-  return DISK_FULL_CODES.includes(error.code)
+  return isDiskFull(error)
     ? new ApiError(
         507,
         'disk_full',

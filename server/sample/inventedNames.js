@@ -26,8 +26,9 @@ export const inventComplexName = (dice, dong, type) =>
 export const inventRoadName = (dice, dong) =>
   `${placeOf(dong)}${dice.pick(WORDS)}길`;
 
-export const inventOfficeName = dice =>
-  `${dice.pick(WORDS)}${dice.pick(['공인중개사사무소', '부동산중개'])}`;
+// Taken in turn, so that neighbours have different names.
+export const inventOfficeName = (dice, turn) =>
+  `${WORDS[turn % WORDS.length]}${dice.pick(['공인중개사사무소', '부동산중개'])}`;
 
 export const inventPersonName = dice =>
   `${dice.pick([...'김이박최정강조윤'])}${dice.pick(WORDS)}`;

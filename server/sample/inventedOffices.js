@@ -34,7 +34,7 @@ export const inventOffices = async ({ db, clock }, dice, count) => {
 
   const thisYear = Number(clock.today().slice(0, 4));
   const rows = homes.map((dong, index) => [
-    inventOfficeName(dice),
+    inventOfficeName(dice, index),
     // No real registration or telephone number has these zeros.
     `00000-0000-${String(index + 1).padStart(5, '0')}`,
     `02-0000-${dice.whole(1000, 9999)}`,

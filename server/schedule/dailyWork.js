@@ -2,14 +2,20 @@ import { figuresAreDue } from '../figures/refreshFigures.js';
 import { withLoadLock } from '../loader/loadLock.js';
 import { fromEachSubject } from '../subjects.js';
 
-// On a new day, and after a load that died before its figures were stored.
+const hasRow = async (db, table, column, value) =>
+  Boolean(
+    await db
+      .selectFrom(table)
+      .select(column)
+      .where(column, '=', value)
+      .executeTakeFirst(),
+  );
+
+// On a new day, and after a load that died before it had finished.
 export const isDailyWorkDue = async ({ db, clock }) =>
   (await figuresAreDue({ db, clock })) ||
-  !(await db
-    .selectFrom('dailyRuns')
-    .select('date')
-    .where('date', '=', clock.today())
-    .executeTakeFirst());
+  (await hasRow(db, 'loads', 'state', 'loading')) ||
+  !(await hasRow(db, 'dailyRuns', 'date', clock.today()));
 
 const workIfDue = async ({ db, clock }) => {
   const date = clock.today();
