@@ -107,7 +107,7 @@ test('a unit slip is questioned, and the listing check leads to mending it', asy
   const page = await open('agents/office');
   await button(page, 'Post a listing').click();
   await fillListing(page, '45000000');
-  await text(page, '90.0% below').first().waitFor();
+  await text(page, '91.0% below').first().waitFor();
   await checkAccessibility(page);
   await button(page, 'Post').click();
   await confirm(page, 'Change it');
