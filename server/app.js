@@ -52,6 +52,8 @@ export const buildApp = ({ db, location, clock, settings, sample = false }) => {
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
+    // In strict mode Ajv reads "Infinity" as a number and then skips its bounds.
+    ajv: { customOptions: { strictNumbers: false } },
   });
   const versions = watchVersions(db, error =>
     app.log.warn(`Cannot reach the store: ${error.message}`),
