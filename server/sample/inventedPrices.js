@@ -18,8 +18,9 @@ export const datesBack = (today, days) =>
 
 // `turnover` is deals of this kind per home per year.
 export function* inventDeals(dice, complex, { kind, dates, turnover }) {
-  const count = Math.round(
-    ((complex.households + 8) * turnover * dates.length) / 365,
+  const count = Math.floor(
+    ((complex.households + 8) * turnover * dates.length) / 365 +
+      dice.fraction(),
   );
   const share =
     kind === 'sale' ? 1 : JEONSE_SHARE[complex.type] * dice.around(1, 0.08);

@@ -49,15 +49,36 @@ function* ofEach(complexes, recordsOf) {
   }
 }
 
-export const writeOfficialFiles = async (
-  folder,
-  { dice, dongs, complexes, today, days, turnover },
-) => {
-  const write = (name, layout, records, notice = []) =>
+const writerTo =
+  folder =>
+  (name, layout, records, notice = []) =>
     pipeline(
       tableText(layout, records, notice),
       createWriteStream(path.join(folder, `${name}.csv`)),
     );
+
+export const writeDealFiles = async (
+  folder,
+  { dice, complexes, today, days, turnover },
+) => {
+  const write = writerTo(folder);
+  const dates = datesBack(today, days);
+  for (const [type, typeName] of Object.entries(TYPE_NAMES)) {
+    const ofType = complexes.filter(complex => complex.type === type);
+    for (const { kind, title, layoutOf } of DEAL_FILES) {
+      const deals = ofEach(ofType, complex =>
+        inventDeals(dice, complex, { kind, dates, turnover }),
+      );
+      await write(`sample-deals-${type}-${kind}`, layoutOf(type), deals, [
+        [`실거래구분 : ${typeName}(${title})`],
+      ]);
+    }
+  }
+};
+
+export const writeOfficialFiles = async (folder, invented) => {
+  const { dongs, complexes, today } = invented;
+  const write = writerTo(folder);
 
   // Officetels are not housing in law, so neither file below lists them.
   const housing = complexes
@@ -83,17 +104,5 @@ export const writeOfficialFiles = async (
     layouts.schoolLayout,
     dongs.map(dong => ({ ...dong, asOf: today })),
   );
-
-  const dates = datesBack(today, days);
-  for (const [type, typeName] of Object.entries(TYPE_NAMES)) {
-    const ofType = complexes.filter(complex => complex.type === type);
-    for (const { kind, title, layoutOf } of DEAL_FILES) {
-      const deals = ofEach(ofType, complex =>
-        inventDeals(dice, complex, { kind, dates, turnover }),
-      );
-      await write(`sample-deals-${type}-${kind}`, layoutOf(type), deals, [
-        [`실거래구분 : ${typeName}(${title})`],
-      ]);
-    }
-  }
+  await writeDealFiles(folder, invented);
 };
