@@ -3,7 +3,7 @@ import InputBox from './InputBox';
 import { useTypedNumber } from './useTypedNumber';
 
 // The number pads of iOS have no minus key.
-const SIGNED_KEYPAD = Platform.select({
+export const SIGNED_KEYPAD = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'numeric',
 });
