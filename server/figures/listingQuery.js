@@ -30,9 +30,10 @@ export const isOnOffer = clock => where =>
     where('listings.updatedAt', '>=', oldestShownUpdate(clock.today())),
   ]);
 
-// What seekers may see.
+// What seekers may see. Given `verified = 1`, SQLite would start from the index
+// of offices, and read every listing of every one.
 export const isPublic = clock => where =>
-  isOnOffer(clock)(where).and('offices.verified', '=', 1);
+  isOnOffer(clock)(where).and('offices.verified', '!=', 0);
 
 export const presentFigures = row => {
   const count = row.comparableCount ?? 0;

@@ -13,33 +13,28 @@ const FIRST_BATCH = 1000;
 const SWEEP_BATCH = 2000;
 const CATCH_UP_MS = 250;
 
-const changed =
-  (operator, { version, listingId }) =>
-  ({ eb, refTuple, tuple }) =>
-    eb(
-      refTuple('listingFigures.version', 'listingId'),
-      operator,
-      tuple(version, listingId),
-    );
-
-const changesAfter = (db, position, limit) =>
+const changesAfter = (db, { version, listingId }, limit) =>
   db
     .selectFrom('listingFigures')
-    .select(['version', 'listingId'])
-    .where(changed('>', position))
+    .select(['version', 'listingId', 'cheap'])
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('version', 'listingId'), '>', tuple(version, listingId)),
+    )
     .orderBy('version')
     .orderBy('listingId')
     .limit(limit)
     .execute();
 
-const bargainsAmong = ({ db, clock }, changes) =>
-  selectListings(db)
-    .where(changed('>=', changes[0]))
-    .where(changed('<=', changes.at(-1)))
-    .where('cheap', '=', 1)
-    .where('complexes.lat', 'is not', null)
-    .where(isPublic(clock))
-    .execute();
+const bargainsAmong = ({ db, clock }, changes) => {
+  const ids = changes.filter(row => row.cheap).map(row => row.listingId);
+  return ids.length
+    ? selectListings(db)
+        .where('listings.id', 'in', ids)
+        .where('complexes.lat', 'is not', null)
+        .where(isPublic(clock))
+        .execute()
+    : [];
+};
 
 // Pauses after each batch.
 function* dropExpired(index, today) {
