@@ -21,6 +21,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
       setupFiles: ['<rootDir>/src/testing/nativeMocks.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
     },
   ],

@@ -34,7 +34,7 @@ const DealsChart = ({
   const picked = layout && deals.includes(touched) ? touched : null;
   const incomplete = incompleteFrom < to;
   const pick = ({ nativeEvent }) =>
-    setTouched(dealNear(deals, layout, nativeEvent));
+    setTouched(layout && dealNear(deals, layout, nativeEvent));
 
   return (
     <View style={styles.chart}>
@@ -44,7 +44,7 @@ const DealsChart = ({
         aria-label={label}
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => Boolean(layout)}
+        onStartShouldSetResponder={() => true}
         onResponderRelease={pick}
       >
         {layout && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
+import { space } from '../../constants/theme';
 import { dial } from '../../utils/dial';
 
 const ListingActions = ({ listing }) => {
@@ -24,7 +25,7 @@ const ListingActions = ({ listing }) => {
     });
 
   return (
-    <Row wrap>
+    <Row style={styles.bar}>
       {dealType === 'sale' && (
         <Button
           compact
@@ -55,7 +56,13 @@ const ListingActions = ({ listing }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, maxWidth: '100%', minHeight: 52 },
+  bar: { alignItems: 'stretch' },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 52,
+    paddingHorizontal: space.sm,
+  },
 });
 
 export default ListingActions;

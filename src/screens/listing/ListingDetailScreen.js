@@ -13,7 +13,7 @@ import ListingSummary from './ListingSummary';
 import RecentDeals from './RecentDeals';
 import TodaysPrice from './TodaysPrice';
 
-const MAP_ZOOM = 13.5;
+const MAP_ZOOM = 13;
 const RISE = 30;
 // The top is kept clear for the pin, which stands above its spot.
 const MAP_COVERED = { top: 24, bottom: RISE };

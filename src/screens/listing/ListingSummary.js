@@ -4,16 +4,22 @@ import { MIN_COMPARABLES, SUSPICIOUS_PCT } from '../../../domain/discount';
 import { AppText, Card, Note, Row, Tag } from '../../components';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useFormat } from '../../hooks';
-import { askingText, floorText, gapPctText, sideOf } from './listingText';
+import {
+  askingText,
+  floorText,
+  gapPctText,
+  shownAverage,
+  sideOf,
+} from './listingText';
 import VerdictTag from './VerdictTag';
 
 const Discount = ({ listing }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { priceKrw, averageKrw, discountPct, bargain } = listing;
+  const { priceKrw, discountPct, bargain } = listing;
 
-  if (averageKrw === null) {
+  if (listing.averageKrw === null) {
     return (
       <Note title={t('listing.fewDeals.title')}>
         {t('listing.fewDeals.message', {
@@ -23,6 +29,7 @@ const Discount = ({ listing }) => {
       </Note>
     );
   }
+  const averageKrw = shownAverage(listing.averageKrw);
   return (
     <Row accessible wrap style={[styles.discount, bargain && styles.bargain]}>
       <AppText variant="title" color={bargain ? 'link' : 'soft'}>
@@ -73,7 +80,10 @@ const ListingSummary = ({ listing }) => {
         </AppText>
       </View>
       <View>
-        <AppText variant="figure" color="link">
+        <AppText
+          variant={dealType === 'monthly' ? 'title' : 'figure'}
+          color="link"
+        >
           {askingText(t, format, listing)}
         </AppText>
         <AppText variant="strong" color="soft">

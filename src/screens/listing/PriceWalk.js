@@ -4,18 +4,20 @@ import { View } from 'react-native';
 import { AppText, Row } from '../../components';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useFormat } from '../../hooks';
-import { floorText } from './listingText';
+import { floorText, shownAverage } from './listingText';
 
 const DOT = 12;
 const BAR = 14;
 
-const stepsOf = walk => {
-  let reached = walk.averageKrw;
-  return ['marketKrw', 'floorKrw', 'weightingKrw'].map(name => ({
-    name,
-    from: reached,
-    to: (reached += walk[name]),
-  }));
+const stepsOf = ({ walk, priceKrw }) => {
+  const average = shownAverage(walk.averageKrw);
+  const today = average + walk.marketKrw;
+  const onFloor = today + walk.floorKrw;
+  return [
+    { name: 'market', from: average, to: today },
+    { name: 'floor', from: today, to: onFloor },
+    { name: 'weighting', from: onFloor, to: priceKrw },
+  ];
 };
 
 const signOf = krw => ['−', '', '+'][Math.sign(krw) + 1];
@@ -48,8 +50,9 @@ const PriceWalk = ({ listing: { priceKrw: askingKrw, floor, estimate } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { walk, priceKrw, lowKrw, highKrw } = estimate;
-  const steps = stepsOf(walk);
+  const { priceKrw, lowKrw, highKrw } = estimate;
+  const steps = stepsOf(estimate);
+  const averageKrw = steps[0].from;
   const marks = [askingKrw, lowKrw, highKrw, ...steps.map(step => step.from)];
   const x = scaleLinear([Math.min(...marks), Math.max(...marks)], [0, 100]);
   const at = krw => ({ left: `${x(krw)}%` });
@@ -63,10 +66,10 @@ const PriceWalk = ({ listing: { priceKrw: askingKrw, floor, estimate } }) => {
 
   return (
     <View>
-      <Step label={t('listing.average')} value={format.won(walk.averageKrw)}>
+      <Step label={t('listing.average')} value={format.won(averageKrw)}>
         {askingLine}
-        {leaving(walk.averageKrw)}
-        <View style={[styles.dot, at(walk.averageKrw)]} />
+        {leaving(averageKrw)}
+        <View style={[styles.dot, at(averageKrw)]} />
       </Step>
       {steps.map(({ name, from, to }) => (
         <Step

@@ -5,14 +5,14 @@ import { gapPctText, sideOf } from './listingText';
 import PriceWalk from './PriceWalk';
 import { VERDICT_TONES } from './VerdictTag';
 
-const Conclusion = ({ listing: { priceKrw, estimate } }) => {
+const Conclusion = ({ listing: { priceKrw, checkPrice, estimate } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { lowKrw, highKrw } = estimate;
   const nearestInRange = Math.min(Math.max(priceKrw, lowKrw), highKrw);
   return (
     <Note
-      tone={VERDICT_TONES[estimate.verdict]}
+      tone={checkPrice ? 'caution' : VERDICT_TONES[estimate.verdict]}
       title={t(`listing.today.gap.${sideOf(priceKrw, estimate.priceKrw)}`, {
         gap: format.won(Math.abs(estimate.priceKrw - priceKrw)),
         pct: gapPctText(estimate.underPct),

@@ -22,3 +22,6 @@ export const gapPctText = pct => {
 
 export const sideOf = (priceKrw, referenceKrw) =>
   ['under', 'level', 'over'][Math.sign(priceKrw - referenceKrw) + 1];
+
+// The average as prices are written, in whole 만, so that gaps from it add up.
+export const shownAverage = averageKrw => averageKrw - (averageKrw % 10_000);
