@@ -8,23 +8,20 @@ const NOTHING = /^(|[-–—]|null|none|nan|#?n\/?a)$/i;
 const GROUPED = /^\d{1,3}([,. '’])\d{3}(\1\d{3})*$/;
 const DECIMAL = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 const YEAR_FIRST = /^(\d{4}) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(\D|$)/;
+const ALREADY_CLEAN = /^(?:[!-~가-힣]+(?: [!-~가-힣]+)*)?$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
-// A cell is a slice of a large piece of the file, and keeps all of it in memory
-// for as long as it is held. This copy does not.
-export const detached = text => Buffer.from(text).toString();
-
 export const cleanText = cell =>
-  cell
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  ALREADY_CLEAN.test(cell)
+    ? cell
+    : cell
+        .normalize('NFC')
+        .replace(/\p{Cf}/gu, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
 
 export const badCell = (heading, cell, expected) =>
-  new BadRow(
-    detached(`${heading} is "${cleanText(cell).slice(0, 40)}": ${expected}`),
-  );
+  new BadRow(`${heading} is "${cleanText(cell).slice(0, 40)}": ${expected}`);
 
 export const isEmptyCell = cell =>
   cell === '-' || cell === '' || NOTHING.test(cell.trim());
@@ -108,30 +105,12 @@ export const yearCell = (cell, heading) => {
   return parseInt(year ?? dateCell(cell, heading), 10);
 };
 
-// Reads each distinct text once: most columns repeat a few values endlessly.
-export const remembering = (read, capacity = 100_000) => {
-  const known = new Map();
-  return cell => {
-    let value = known.get(cell);
-    if (value === undefined) {
-      if (known.size >= capacity) {
-        known.clear();
-      }
-      const copy = detached(cell);
-      value = read(copy);
-      known.set(copy, value);
-    }
-    return value;
-  };
+// The value of the cell's text in `choices`.
+export const choiceCell = (cell, heading, choices) => {
+  const text = textCell(cell, heading);
+  if (!Object.hasOwn(choices, text)) {
+    const names = Object.keys(choices).filter(Boolean).join(' or ');
+    throw badCell(heading, cell, `expected ${names}`);
+  }
+  return choices[text];
 };
-
-// Gives a function from a cell to the value of its text in `choices`.
-export const choiceCell = (heading, choices) =>
-  remembering(cell => {
-    const text = textCell(cell, heading);
-    if (!Object.hasOwn(choices, text)) {
-      const names = Object.keys(choices).filter(Boolean).join(' or ');
-      throw badCell(heading, cell, `expected ${names}`);
-    }
-    return choices[text];
-  });

@@ -11,6 +11,7 @@ export const LIMITS = {
   sharedStringsBytes: 64 * MB,
   geoJsonBytes: 32 * MB,
   lineLength: 32_000,
+  badRowsAtStart: 10_000,
   keptRejections: 1000,
 };
 

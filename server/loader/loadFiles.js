@@ -34,12 +34,15 @@ const loadInOrder = async (store, sources, { type, onProgress }) => {
 
 // Loads files, folders and zips, and leaves the stored figures stale.
 // `kinds` limits it to some kinds of file and passes over the others.
+// `scratchIn` is the folder under which a zip inside a zip is written out.
 export const loadFiles = async (store, paths, options = {}) => {
   let scratch;
   const search = {
     recognise: source => recognise(source, READERS),
     scratchFolder: async () =>
-      (scratch ??= await mkdtemp(path.join(tmpdir(), 'listing-load-'))),
+      (scratch ??= await mkdtemp(
+        path.join(options.scratchIn ?? tmpdir(), 'listing-load-'),
+      )),
   };
   const isWanted = ({ reader }) =>
     !reader || !options.kinds || options.kinds.includes(reader.kind);

@@ -69,8 +69,8 @@ const finishLoad = async (trx, { loadId, clock }, tally, outcome) => {
   await bulkInsert(
     trx,
     'rejectedRows',
-    ['loadId', 'line', 'reason'],
-    rejections.map(({ line, reason }) => [loadId, line, reason]),
+    ['loadId', 'line', 'reason', 'text'],
+    rejections.map(({ line, reason, text }) => [loadId, line, reason, text]),
   );
   await updateLoad(trx, loadId, {
     ...counts,

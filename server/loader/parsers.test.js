@@ -10,11 +10,9 @@ import {
   yearCell,
 } from './cells.js';
 import { complexCells, regionCell } from './deals/dealCells.js';
-import {
-  DELIMITERS,
-  plainRowPattern,
-  scanDelimited,
-} from './files/delimited.js';
+import { DELIMITERS, scanDelimited } from './files/delimited.js';
+import { remembering } from './files/remembering.js';
+import { Row } from './files/row.js';
 import { addressCell, lotOf } from './places/addresses.js';
 import { BadRow } from './problems.js';
 
@@ -29,12 +27,12 @@ const textOf = (...pieces) =>
 // [line, ...cells] for each row. `width` turns the fast path on.
 const scanAll = async (texts, delimiter, width) => {
   const rows = [];
+  const plainRow = width && new Row(width);
   const steps = scanDelimited(texts, {
     delimiter,
-    plainRow:
-      width && plainRowPattern(delimiter, width, [...Array(width).keys()]),
-    onPlainRow: (captures, line) => rows.push([line, ...captures.slice(2)]),
-    onRow: (cells, line) => rows.push([line, ...(cells ?? [null])]),
+    plainRow,
+    onPlainRow: line => rows.push([line, ...plainRow.cells()]),
+    onRow: ([first = '', ...rest], line) => rows.push([line, first, ...rest]),
   });
   while (!(await steps.next()).done) {
     // Each step adds to `rows`.
@@ -92,11 +90,33 @@ test('rows do not depend on where the file is cut into chunks', async () => {
   }
 });
 
+test('a remembered value is always that of the very cells asked for', () => {
+  const cell = fc.string({
+    unit: fc.constantFrom('1', '\x01', '가'),
+    maxLength: 2,
+  });
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(cell, cell, cell), { size: 'medium' }),
+      fc.integer({ min: 1, max: 40 }),
+      (table, capacity) => {
+        const row = new Row(3);
+        const read = remembering([2, 0], (...cells) => cells, capacity);
+        for (const cells of table) {
+          row.setCells(cells);
+          assert.deepEqual(read(row), [cells[2], cells[0]]);
+        }
+      },
+    ),
+    SEEDED,
+  );
+});
+
 test('any cell gives a storable value or a reason', () => {
   const readers = [
     cell => wholeCell(cell, '층', -9, 99),
     cell => decimalCell(cell, '면적', 0, 999),
-    cell => complexCells(Array(6).fill(cell).join('\0')),
+    cell => complexCells(...Array(6).fill(cell)),
     dateCell,
     yearCell,
     textCell,

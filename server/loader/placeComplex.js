@@ -40,7 +40,8 @@ const savePosition = async (trx, complexId, position) => {
 };
 
 // Pins a complex by hand, which goes before what any file says. Gives its row.
-export const placeComplex = async (store, complexId, { lat, lng }) => {
+// `onSaved(trx, complex)` runs in the same transaction.
+export const placeComplex = async (store, complexId, { lat, lng }, onSaved) => {
   if (!isInKorea({ lat, lng })) {
     throw invalidInput({ lat: 'The position must be in Korea' });
   }
@@ -52,9 +53,11 @@ export const placeComplex = async (store, complexId, { lat, lng }) => {
       lng,
       nearestElementaryM: distanceToSchool({ lat, lng }),
     };
-    const complex = await db
-      .transaction()
-      .execute(trx => savePosition(trx, complexId, position));
+    const complex = await db.transaction().execute(async trx => {
+      const saved = await savePosition(trx, complexId, position);
+      await onSaved?.(trx, saved);
+      return saved;
+    });
     await refreshFigures({ db, clock: store.clock });
     return complex;
   };

@@ -2,7 +2,7 @@
 import { addMonths } from '../../domain/dates.js';
 import { pageOf, readCursor } from '../http/paging.js';
 import { provinceKey } from '../regions/regionKey.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../../domain/groupBy.js';
 
 // Newest first. `state` is loading, published, failed or removed.
 export const listLoads = async (db, { limit = 20, cursor } = {}) => {
@@ -22,7 +22,7 @@ export const listLoads = async (db, { limit = 20, cursor } = {}) => {
 export const rejectedRowsOf = (db, loadId) =>
   db
     .selectFrom('rejectedRows')
-    .select(['line', 'reason'])
+    .select(['line', 'reason', 'text'])
     .where('loadId', '=', loadId)
     .orderBy('id')
     .execute();

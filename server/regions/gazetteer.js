@@ -1,5 +1,5 @@
 // Finds the dong that a deal file's region name means today.
-import { groupBy } from '../loader/groupBy.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { dongCodeOf } from './codes.js';
 import { lastWord, regionKey, withoutCityDistrict } from './regionKey.js';
 

@@ -1,7 +1,7 @@
 // The official list marks a code as abolished without naming what replaced it.
 // Dongs move in groups and keep their names, so a dong's successor is its
 // namesake in the district that shares most dongs with its old one.
-import { groupBy } from '../loader/groupBy.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { districtCodeOf, dongCodeOf, provinceCodeOf } from './codes.js';
 import { lastWord, regionKey } from './regionKey.js';
 

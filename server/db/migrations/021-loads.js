@@ -26,6 +26,7 @@ export const up = async db => {
     .addColumn('loadId', 'bigint', ownedBy('loads'))
     .addColumn('line', 'integer', required)
     .addColumn('reason', text, required)
+    .addColumn('text', text, required)
     .execute();
   await db.schema
     .createIndex('rejectedRowsByLoad')

@@ -5,52 +5,70 @@ import {
   ADDRESSES_TOPIC,
   countAssessedUnits,
 } from '../../addresses/queries.js';
-import { bulkDelete, bulkInsert } from '../../db/bulkInsert.js';
 import { bumpVersion } from '../../db/versions.js';
-import { groupBy } from '../groupBy.js';
+import { storeRows, sweepRows } from '../storeRows.js';
 import { countUnits, distinctUnits } from './countUnits.js';
 import { COLUMNS, OPTIONAL_COLUMNS, unitReader } from './unitRows.js';
 
-// Bounds both the memory held and the length of a transaction.
-const UNITS_PER_WRITE = 20_000;
+const STORED_COLUMNS = [
+  'regionCode',
+  'lot',
+  'year',
+  'regionName',
+  'name',
+  'roadAddress',
+  'unitCount',
+  'units',
+];
+const MAX_UNITS_PER_ROW = 20_000;
+const UNITS_THAT_WEIGH_A_ROW = 10;
 
-const packBuilding = (loadId, building, given) => {
+const packBuilding = (building, given) => {
   // Units with different codes differ, which spares nearly every comparison.
   const mayRepeat = new Set(given.map(unit => unit.code)).size < given.length;
   const units = mayRepeat ? distinctUnits(given) : given;
   return {
-    loadId,
-    ...JSON.parse(building),
+    ...building,
     unitCount: units.length,
     units: packUnits(units),
   };
 };
 
-const writeBuildings = async ({ db, loadId }, held) => {
-  const byBuilding = groupBy(held, unit => unit.building);
-  const rows = Array.from(byBuilding, ([building, units]) =>
-    packBuilding(loadId, building, units),
-  );
-  if (rows.length > 0) {
-    await bulkInsert(
-      db,
-      'assessedBuildings',
-      Object.keys(rows[0]),
-      rows.map(Object.values),
+// Yields rows for `assessedBuildings`. A building is packed as soon as the file
+// has moved on from it, so that its units are never held for long.
+async function* packedBuildings(batches) {
+  const open = new Map();
+  const close = isDone =>
+    [...open].filter(isDone).map(([building, units]) => {
+      open.delete(building);
+      return packBuilding(building, units);
+    });
+  for await (const batch of batches) {
+    for (const unit of batch) {
+      const units = open.get(unit.building);
+      if (units) {
+        units.push(unit);
+      } else {
+        open.set(unit.building, [unit]);
+      }
+    }
+    yield close(
+      ([building, units]) =>
+        building !== batch.at(-1)?.building ||
+        units.length >= MAX_UNITS_PER_ROW,
     );
   }
-};
+  yield close(() => true);
+}
 
 const stage = async (job, table) => {
-  let held = [];
-  for await (const units of table.read(unitReader(table.at))) {
-    held = held.concat(units);
-    if (held.length >= UNITS_PER_WRITE) {
-      await writeBuildings(job, held);
-      held = [];
-    }
-  }
-  await writeBuildings(job, held);
+  await storeRows(
+    job,
+    'assessedBuildings',
+    STORED_COLUMNS,
+    packedBuildings(table.read(unitReader(table.at))),
+    ({ unitCount }) => 1 + unitCount / UNITS_THAT_WEIGH_A_ROW,
+  );
   const total = await countUnits(job);
   return { total, added: total - (await countAssessedUnits(job.db)) };
 };
@@ -68,6 +86,5 @@ export const assessedReader = {
     await bumpVersion(trx, ADDRESSES_TOPIC);
   },
   totals: async db => ({ assessedUnits: await countAssessedUnits(db) }),
-  sweep: ({ db, loadId }) =>
-    bulkDelete(db, 'assessedBuildings', 'loadId', '=', loadId),
+  sweep: sweepRows('assessedBuildings'),
 };

@@ -5,10 +5,10 @@ import {
   badCell,
   decimalCell,
   isEmptyCell,
-  remembering,
   textCell,
   wholeCell,
 } from '../cells.js';
+import { remembering } from '../files/remembering.js';
 
 export const COLUMNS = {
   year: ['기준연도', '기준년도'],
@@ -36,15 +36,15 @@ export const OPTIONAL_COLUMNS = {
 
 const HEADINGS = { ...COLUMNS, ...OPTIONAL_COLUMNS };
 const REGION_COLUMNS = ['province', 'district', 'township', 'dong'];
-// While these stay the same, a row is in the same building as the one before.
 const BUILDING_COLUMNS = [
-  'subNumber',
-  'mainNumber',
-  'name',
-  'roadAddress',
+  ...REGION_COLUMNS,
   'regionCode',
   'lotKind',
   'lotName',
+  'mainNumber',
+  'subNumber',
+  'name',
+  'roadAddress',
   'year',
 ];
 const LOT_PREFIXES = ['', '산'];
@@ -60,7 +60,8 @@ const longNumber = (cell, heading, min, max) => {
   return wholeCell(cell, heading, min, max);
 };
 
-const readBuilding = cellOf => {
+const readBuilding = (...cells) => {
+  const cellOf = name => cells[BUILDING_COLUMNS.indexOf(name)];
   const text = name => textCell(cellOf(name), HEADINGS[name][0]);
   const number = name =>
     isEmptyCell(cellOf(name))
@@ -94,36 +95,34 @@ const readBuilding = cellOf => {
   return building;
 };
 
-// Gives a function from a row to a unit. A unit's `building` is JSON text, the
-// same for every unit of a building.
+// A spreadsheet can write 201 as 201.0.
+const labelCell = (cell, heading) =>
+  textCell(cell, heading).replace(/\.0$/, '');
+
+// Gives a function from a Row to a unit. Units of one building that stand near
+// each other in the file share their `building` object.
 export const unitReader = at => {
-  const label = heading =>
-    remembering(cell => textCell(cell, heading).replace(/\.0$/, ''));
-  const block = label('동명');
-  const door = label('호명');
-  const code = label('동코드 or 호코드');
-  const area = remembering(cell =>
+  const building = remembering(
+    BUILDING_COLUMNS.map(name => at[name]),
+    readBuilding,
+  );
+  const block = remembering(at.block, cell => labelCell(cell, '동명'));
+  const door = remembering(at.door, cell => labelCell(cell, '호명'));
+  const code = remembering([at.blockCode, at.doorCode], (ofBlock, ofDoor) =>
+    [labelCell(ofBlock, '동코드'), labelCell(ofDoor, '호코드')].join('-'),
+  );
+  const area = remembering(at.area, cell =>
     toCm2(decimalCell(cell, '전용면적', 1, MAX_AREA_M2)),
   );
-  const price = remembering(cell =>
+  const price = remembering(at.price, cell =>
     longNumber(cell, '공시가격', 1, MAX_PRICE_KRW),
   );
-  const positions = BUILDING_COLUMNS.map(name => at[name]);
-  let firstRow = [];
-  let building;
-
-  return row => {
-    if (positions.some(position => row[position] !== firstRow[position])) {
-      building = JSON.stringify(readBuilding(name => row[at[name]]));
-      firstRow = row;
-    }
-    return {
-      building,
-      block: block(row[at.block]),
-      door: door(row[at.door]),
-      code: `${code(row[at.blockCode])}-${code(row[at.doorCode])}`,
-      areaCm2: area(row[at.area]),
-      priceKrw: price(row[at.price]),
-    };
-  };
+  return row => ({
+    building: building(row),
+    block: block(row),
+    door: door(row),
+    code: code(row),
+    areaCm2: area(row),
+    priceKrw: price(row),
+  });
 };

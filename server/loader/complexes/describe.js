@@ -1,7 +1,7 @@
 // A complex's row, from its spellings and what other files say of its addresses.
 import { lastWord } from '../../regions/regionKey.js';
 import { anyOf } from '../anyOf.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../../domain/groupBy.js';
 import { isProvisionalLot } from '../places/addresses.js';
 import { areAlike, coreName, nameKey } from './names.js';
 

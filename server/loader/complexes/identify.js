@@ -7,7 +7,7 @@
 import { anyOf } from '../anyOf.js';
 import { compareDeals } from '../deals/mergeDeals.js';
 import { unpackDeals } from '../deals/packedDeals.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../../domain/groupBy.js';
 import { isProvisionalLot } from '../places/addresses.js';
 import { areAlike, differOnlyByLostLetters, nameKey } from './names.js';
 

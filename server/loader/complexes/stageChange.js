@@ -7,7 +7,7 @@ import { readRegionTables } from '../../regions/regionTables.js';
 import { anyOf } from '../anyOf.js';
 import { batchesOf } from '../batchesOf.js';
 import { stageDeals } from '../deals/stageDeals.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../../domain/groupBy.js';
 import { readSchoolDistances } from '../places/schoolDistance.js';
 import { createIdLedger, isListed } from './complexIds.js';
 import { describeComplexes } from './describe.js';

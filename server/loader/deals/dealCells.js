@@ -7,11 +7,11 @@ import {
   cleanText,
   decimalCell,
   isEmptyCell,
-  remembering,
   textCell,
   toWhole,
   wholeCell,
 } from '../cells.js';
+import { remembering } from '../files/remembering.js';
 import { lotOf, roadOf } from '../places/addresses.js';
 import { BadRow } from '../problems.js';
 import { provinceKey } from '../../regions/regionKey.js';
@@ -63,16 +63,17 @@ const cancellationMark = cell => {
   return MARKS.cancelled;
 };
 
-// The cells that describe the complex, as one text to look up.
-export const joinComplexCells = (row, at) =>
-  `${row[at.lot]}\0${row[at.mainNumber]}\0${row[at.subNumber]}\0${row[at.builtYear]}\0${row[at.road]}\0${row[at.name]}`;
+export const COMPLEX_CELLS = [
+  'lot',
+  'mainNumber',
+  'subNumber',
+  'builtYear',
+  'road',
+  'name',
+];
 
-// From that text to [lot, name, road, builtYear].
-export const complexCells = joined => {
-  const [lotCell, main, sub, built, road, nameCell, extra] = joined.split('\0');
-  if (extra !== undefined) {
-    throw new BadRow('The row holds a NUL character');
-  }
+// From those cells to [lot, name, road, builtYear].
+export const complexCells = (lotCell, main, sub, built, road, nameCell) => {
   const lot = lotOf(lotCell, main, sub);
   const name = textCell(nameCell, '단지명');
   if (!name && !lot) {
@@ -87,49 +88,55 @@ export const complexCells = joined => {
   ];
 };
 
-// Gives a function from a row to a deal as DealPacker takes it.
+const dayCells = (month, dayOfMonth) => {
+  const day = monthCell(month) * 100 + wholeCell(dayOfMonth, '계약일', 1, 31);
+  if (!isDate(dateOfDay(day))) {
+    throw new BadRow(`There is no such day as ${dateOfDay(day)}`);
+  }
+  return day;
+};
+
+// Gives a function from a Row to a deal as DealPacker takes it.
 export const dealReader = ({ at, has }) => {
-  const month = remembering(monthCell);
-  const dayOfMonth = remembering(cell => wholeCell(cell, '계약일', 1, 31));
-  const area = remembering(cell =>
+  const isRent = has('rentKind');
+  const choice = (column, heading, choices) =>
+    remembering(column, cell => choiceCell(cell, heading, choices));
+  const day = remembering([at.month, at.day], dayCells);
+  const area = remembering(at.area, cell =>
     toCm2(decimalCell(cell, '전용면적', ...AREA_RANGE_M2)),
   );
-  const isRent = has('rentKind');
-  const price = remembering(cell =>
+  const price = remembering(at.price, cell =>
     wholeCell(cell, isRent ? '보증금(만원)' : '거래금액(만원)', ...PRICE_RANGE),
   );
-  const floor = remembering(floorCell);
-  const cancelled = remembering(cancellationMark);
-  const direct = choiceCell('거래유형', {
+  const floor = remembering(at.floor, floorCell);
+  const dealWith = (row, marks) => ({
+    day: day(row),
+    areaCm2: area(row),
+    price: price(row),
+    floor: floor(row),
+    marks,
+  });
+
+  if (isRent) {
+    const isMonthly = choice(at.rentKind, '전월세구분', {
+      전세: false,
+      월세: true,
+    });
+    const contract = choice(at.contract, '계약구분', {
+      '': 0,
+      신규: MARKS.newContract,
+      갱신: MARKS.renewal,
+    });
+    return row =>
+      isMonthly(row)
+        ? { day: day(row), areaCm2: 0, price: 0, floor: 0, marks: 0 }
+        : dealWith(row, contract(row));
+  }
+  const cancelled = remembering(at.cancelledOn, cancellationMark);
+  const direct = choice(at.brokerage, '거래유형', {
     '': 0,
     중개거래: 0,
     직거래: MARKS.direct,
   });
-  const contract = choiceCell('계약구분', {
-    '': 0,
-    신규: MARKS.newContract,
-    갱신: MARKS.renewal,
-  });
-  const isMonthly = choiceCell('전월세구분', { 전세: false, 월세: true });
-  const realDays = new Set();
-
-  return row => {
-    const day = month(row[at.month]) * 100 + dayOfMonth(row[at.day]);
-    if (!realDays.has(day)) {
-      if (!isDate(dateOfDay(day))) {
-        throw new BadRow(`There is no such day as ${dateOfDay(day)}`);
-      }
-      realDays.add(day);
-    }
-    const deal = { day, areaCm2: 0, price: 0, floor: 0, marks: 0 };
-    if (!isRent || !isMonthly(row[at.rentKind])) {
-      deal.areaCm2 = area(row[at.area]);
-      deal.price = price(row[at.price]);
-      deal.floor = floor(row[at.floor]);
-      deal.marks = isRent
-        ? contract(row[at.contract])
-        : cancelled(row[at.cancelledOn]) + direct(row[at.brokerage]);
-    }
-    return deal;
-  };
+  return row => dealWith(row, cancelled(row) + direct(row));
 };

@@ -26,53 +26,50 @@ export const unpackDeals = ({ deals: bytes, loadId }, into) => {
   return into;
 };
 
-// Gathers up to `capacity` deals into numbered groups.
+const SLOTS_PER_DEAL = FIELDS + 1;
+
+// Gathers up to `capacity` deals into groups. A group is an object that starts
+// with `count`, `latest`, `firstDay` and `lastDay` at 0. Each deal is followed by
+// the place of its group's deal before it.
 export class DealPacker {
-  constructor(capacity, groupCapacity) {
-    this.values = new Int32Array(capacity * FIELDS);
-    this.previous = new Int32Array(capacity);
-    this.latest = new Int32Array(groupCapacity);
-    this.counts = new Int32Array(groupCapacity);
-    this.firstDays = new Int32Array(groupCapacity);
-    this.lastDays = new Int32Array(groupCapacity);
+  constructor(capacity) {
+    this.values = new Int32Array(capacity * SLOTS_PER_DEAL);
     this.size = 0;
   }
 
   // A monthly rent has no price. It only shows that the complex exists.
   add(group, { day, areaCm2, price, floor, marks }) {
-    this.firstDays[group] = Math.min(this.firstDays[group] || day, day);
-    this.lastDays[group] = Math.max(this.lastDays[group], day);
+    group.firstDay = Math.min(group.firstDay || day, day);
+    group.lastDay = Math.max(group.lastDay, day);
     if (price) {
-      const at = this.size * FIELDS;
+      const at = this.size++ * SLOTS_PER_DEAL;
       this.values[at] = day;
       this.values[at + 1] = areaCm2;
       this.values[at + 2] = price;
       this.values[at + 3] = floor;
       this.values[at + 4] = marks;
-      this.previous[this.size] = this.latest[group];
-      this.latest[group] = this.size++;
-      this.counts[group] += 1;
+      this.values[at + FIELDS] = group.latest;
+      group.latest = at;
+      group.count += 1;
     }
   }
 
-  has(group) {
-    return this.lastDays[group] > 0;
-  }
-
-  // [firstDay, lastDay, bytes]
-  pack(group) {
-    const bytes = Buffer.allocUnsafe(this.counts[group] * BYTES_PER_DEAL);
-    let deal = this.latest[group];
-    for (let at = 0; at < bytes.length; deal = this.previous[deal]) {
+  // Empties the group, and gives its [firstDay, lastDay, bytes].
+  take(group) {
+    const { firstDay, lastDay, count } = group;
+    const bytes = Buffer.allocUnsafe(count * BYTES_PER_DEAL);
+    for (let at = 0, deal = group.latest; at < bytes.length;) {
       for (let field = 0; field < FIELDS; field++) {
-        at = bytes.writeInt32LE(this.values[deal * FIELDS + field], at);
+        at = bytes.writeInt32LE(this.values[deal + field], at);
       }
+      deal = this.values[deal + FIELDS];
     }
-    return [this.firstDays[group], this.lastDays[group], bytes];
+    Object.assign(group, { count: 0, firstDay: 0, lastDay: 0 });
+    return [firstDay, lastDay, bytes];
   }
 
+  // For when every group has been taken.
   clear() {
     this.size = 0;
-    [this.counts, this.firstDays, this.lastDays].forEach(each => each.fill(0));
   }
 }

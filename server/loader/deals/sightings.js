@@ -3,11 +3,11 @@
 import { bulkInsert } from '../../db/bulkInsert.js';
 import { anyOf } from '../anyOf.js';
 import { batchesOf } from '../batchesOf.js';
-import { detached, remembering } from '../cells.js';
+import { remembering } from '../files/remembering.js';
 import {
+  COMPLEX_CELLS,
   complexCells,
   dealReader,
-  joinComplexCells,
   regionCell,
 } from './dealCells.js';
 import { createMonthTally } from './loadedMonths.js';
@@ -16,13 +16,15 @@ import { DealPacker } from './packedDeals.js';
 // These bound the memory of a load. A larger file is stored in several rounds.
 const DEALS_PER_ROUND = 2_600_000;
 const SPELLINGS_PER_ROUND = 500_000;
-const ROOM_FOR_A_BATCH = 100_000;
+const ROOM_FOR_A_BATCH = 50_000;
+const BYTES_OF_A_SHORT_ROW = 50;
 const SPELLINGS_PER_WRITE = 2000;
 
 const DESCRIPTION = ['regionName', 'lot', 'name', 'road', 'builtYear'];
 
-// The id of each description, storing those that are new.
-const spellingIds = async ({ db, type }, regionNames, descriptions) => {
+// Gives each group its `spellingId`, storing the spellings that are new.
+const numberSpellings = async ({ db, type }, groups) => {
+  const regionNames = [...new Set(groups.map(({ region }) => region.name))];
   const stored = await db
     .selectFrom('spellings')
     .select(['id', ...DESCRIPTION])
@@ -37,106 +39,106 @@ const spellingIds = async ({ db, type }, regionNames, descriptions) => {
     .select(db.fn.max('id').as('lastId'))
     .executeTakeFirst();
   const fresh = [];
-  const found = descriptions.map(description => {
-    const key = description.join('\t');
+  for (const group of groups) {
+    const key = `${group.region.name}\t${group.description}`;
     if (!ids.has(key)) {
       ids.set(key, ++lastId);
-      fresh.push([lastId, type, ...description]);
+      fresh.push([lastId, type, ...key.split('\t')]);
     }
-    return ids.get(key);
-  });
+    group.spellingId = ids.get(key);
+    group.description = '';
+  }
   await bulkInsert(db, 'spellings', ['id', 'type', ...DESCRIPTION], fresh);
-  return found;
 };
 
-// `regions` maps a region's name to its groups: the cells that describe a
-// complex, joined, to that group's number in the packer.
-const storeRound = async (job, { regions, packer, idOfGroup }) => {
-  const sizeOf = ([, groups]) => groups.size;
+// A region has a `name` and `groups`: those of the packer, one for each spelling.
+const storeRound = async (job, regions, packer) => {
+  const sizeOf = ({ groups }) => groups.length;
   for (const batch of batchesOf(regions, sizeOf, SPELLINGS_PER_WRITE)) {
-    const unnumbered = batch.flatMap(([regionName, groups]) =>
-      [...groups]
-        .filter(([, group]) => !idOfGroup[group])
-        .map(([cells, group]) => ({
-          group,
-          description: [regionName, ...complexCells(cells)],
-        })),
+    const groups = batch.flatMap(region => region.groups);
+    await numberSpellings(
+      job,
+      groups.filter(({ spellingId }) => !spellingId),
     );
-    if (unnumbered.length) {
-      const ids = await spellingIds(
-        job,
-        batch.map(([regionName]) => regionName),
-        unnumbered.map(({ description }) => description),
-      );
-      unnumbered.forEach(({ group }, index) => (idOfGroup[group] = ids[index]));
-    }
     await bulkInsert(
       job.db,
       'sightings',
       ['loadId', 'kind', 'spellingId', 'firstDay', 'lastDay', 'deals'],
-      batch
-        .flatMap(([, groups]) => [...groups.values()])
-        .filter(group => packer.has(group))
+      groups
+        .filter(({ lastDay }) => lastDay)
         .map(group => [
           job.loadId,
           job.dealKind,
-          idOfGroup[group],
-          ...packer.pack(group),
+          group.spellingId,
+          ...packer.take(group),
         ]),
     );
   }
   packer.clear();
 };
 
-export const storeSightings = async (job, table) => {
-  const { at } = table;
-  const groupCapacity = SPELLINGS_PER_ROUND + ROOM_FOR_A_BATCH;
-  const packer = new DealPacker(
-    DEALS_PER_ROUND + ROOM_FOR_A_BATCH,
-    groupCapacity,
-  );
+// `groupOf(row)` finds the row's group, or adds one to `regions`.
+const createGrouping = ({ at }, months, capacity) => {
   const regions = new Map();
-  const round = { regions, packer, idOfGroup: new Int32Array(groupCapacity) };
-  const months = createMonthTally();
-  let groupCount = 0;
-
-  const dealIn = dealReader(table);
-  const regionIn = remembering(cell => {
-    const name = regionCell(cell);
-    regions.set(name, regions.get(name) ?? new Map());
-    return { groups: regions.get(name), noteDay: months.of(name) };
-  });
-  const readRow = row => {
-    const { groups, noteDay } = regionIn(row[at.region]);
-    const deal = dealIn(row);
-    const cells = joinComplexCells(row, at);
-    let group = groups.get(cells);
-    if (group === undefined) {
-      // Rejects the row now, while its line is known.
-      complexCells(cells);
-      group = groupCount++;
-      groups.set(detached(cells), group);
+  const regionOf = cell => {
+    if (!regions.has(cell)) {
+      const name = regionCell(cell);
+      regions.set(cell, { name, groups: [], noteDay: months.of(name) });
     }
-    packer.add(group, deal);
-    noteDay(deal.day);
+    return regions.get(cell);
+  };
+  const addGroup = (regionText, ...cells) => {
+    const region = regionOf(regionText);
+    const group = {
+      region,
+      description: complexCells(...cells).join('\t'),
+      spellingId: 0,
+      count: 0,
+      latest: 0,
+      firstDay: 0,
+      lastDay: 0,
+    };
+    region.groups.push(group);
+    grouping.size += 1;
     return group;
   };
+  const columns = ['region', ...COMPLEX_CELLS].map(name => at[name]);
+  const grouping = {
+    regions,
+    size: 0,
+    groupOf: remembering(columns, addGroup, capacity),
+  };
+  return grouping;
+};
 
-  const batches = table.read(readRow);
+export const storeSightings = async (job, table) => {
+  const mostRows = Math.ceil(table.bytes / BYTES_OF_A_SHORT_ROW);
+  const mostDeals = Math.min(mostRows, DEALS_PER_ROUND);
+  const mostSpellings = Math.min(mostRows, SPELLINGS_PER_ROUND);
+  const packer = new DealPacker(mostDeals + ROOM_FOR_A_BATCH);
+  const months = createMonthTally();
+  const dealIn = dealReader(table);
+  let grouping = createGrouping(table, months, mostSpellings);
+
+  const batches = table.read(row => {
+    const deal = dealIn(row);
+    const group = grouping.groupOf(row);
+    packer.add(group, deal);
+    group.region.noteDay(deal.day);
+  });
   try {
     while (!(await batches.next()).done) {
-      if (packer.size >= DEALS_PER_ROUND || groupCount >= SPELLINGS_PER_ROUND) {
-        await storeRound(job, round);
+      const isCrowded = grouping.size >= mostSpellings;
+      if (isCrowded || packer.size >= mostDeals) {
+        await storeRound(job, grouping.regions.values(), packer);
       }
-      if (groupCount >= SPELLINGS_PER_ROUND) {
-        regions.forEach(groups => groups.clear());
-        round.idOfGroup.fill(0);
-        groupCount = 0;
+      if (isCrowded) {
+        grouping = createGrouping(table, months, mostSpellings);
       }
     }
   } finally {
     await batches.return();
   }
-  await storeRound(job, round);
+  await storeRound(job, grouping.regions.values(), packer);
   await months.store(job);
 };

@@ -3,7 +3,7 @@
 import { bulkInsert, slicesOf } from '../../db/bulkInsert.js';
 import { anyOf } from '../anyOf.js';
 import { batchesOf } from '../batchesOf.js';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../../domain/groupBy.js';
 import { endRowsAt, nextEdition } from './editions.js';
 import { hasMark, mergeDeals } from './mergeDeals.js';
 import {

@@ -14,23 +14,7 @@ export const lineTooLong = which =>
     `${which} is longer than ${LIMITS.lineLength.toLocaleString('en')} characters`,
   );
 
-// Matches a one-line row of up to `width` cells with no quote inside a cell, as nearly
-// every row is, and captures an empty string and then the `picked` columns.
-// Never building the other cells is what makes national files load in time.
-export const plainRowPattern = (delimiter, width, picked) => {
-  const bare = `[^"${delimiter}\\r\\n]*`;
-  const quoted = '[^"\\r\\n]*';
-  const skipped = `(?:"${quoted}"|${bare})`;
-  const cells = Array.from({ length: picked.at(-1) + 1 }, (_, column) =>
-    picked.includes(column)
-      ? `"?((?<=")${quoted}(?=")|(?<!")${bare}(?!"))"?`
-      : skipped,
-  );
-  const rest = `(?:[${delimiter}]${skipped}){0,${width - cells.length}}`;
-  return new RegExp(`()${cells.join(`[${delimiter}]`)}${rest}\\r?\\n`, 'y');
-};
-
-// The row at `start`. Its cells are null where a quote is never closed.
+// The row at `start`. Where a quote is never closed, its line is its only cell.
 const rowAt = (text, start, delimiter) => {
   const lines = [];
   let firstEnd;
@@ -52,33 +36,32 @@ const rowAt = (text, start, delimiter) => {
     lines.length < MAX_LINES_PER_ROW &&
     LINE.lastIndex < Math.min(text.length, start + LIMITS.lineLength)
   );
-  return { cells: null, end: firstEnd, lines: 1 };
+  return { cells: [lines[0]], isUnclosed: true, end: firstEnd, lines: 1 };
 };
 
-// Calls `onPlainRow(captures, line)` for a row that `plainRow` matches and
-// `onRow(cells, line)` for any other. Pauses after each piece of text.
+// Calls `onPlainRow(line)` for a row that `plainRow`, a Row, has taken, and
+// `onRow(cells, line, isUnclosed)` for any other. Pauses after each piece of text.
 export async function* scanDelimited(
   texts,
   { delimiter, plainRow, onPlainRow, onRow },
 ) {
+  const delimiterCode = delimiter.charCodeAt(0);
   let line = 1;
   // Leaves the last `reserve` characters, so that no row is seen cut in two.
   const scan = (text, reserve) => {
+    plainRow?.setText(text);
     let start = 0;
     while (start < text.length - reserve) {
-      if (plainRow) {
-        plainRow.lastIndex = start;
-      }
-      const captures = plainRow?.exec(text);
-      const row = captures ? null : rowAt(text, start, delimiter);
-      const end = captures ? plainRow.lastIndex : row.end;
+      const plainEnd = plainRow?.findPlain(start, delimiterCode);
+      const row = plainEnd ? null : rowAt(text, start, delimiter);
+      const end = plainEnd || row.end;
       if (end - start > LIMITS.lineLength) {
         throw lineTooLong(`Line ${line}`);
       }
-      if (captures) {
-        onPlainRow(captures, line);
+      if (row) {
+        onRow(row.cells, line, row.isUnclosed);
       } else {
-        onRow(row.cells, line);
+        onPlainRow(line);
       }
       line += row?.lines ?? 1;
       start = end;

@@ -1,107 +1,91 @@
 // What a reader is given: a file's rows, whatever they were saved as.
 import { LIMITS } from '../limits.js';
-import { BadRow, Refusal } from '../problems.js';
-import { plainRowPattern, scanDelimited } from './delimited.js';
+import { lineTooLong, scanDelimited } from './delimited.js';
+import { headingKey } from './recognise.js';
+import { remembering } from './remembering.js';
+import { Row } from './row.js';
+import { createTally } from './tally.js';
 import { decodeText, wholeText } from './text.js';
 
 const ROWS_PER_BATCH = 1000;
-const BLANK = 1;
 
-// Counts rows, and keeps the first of those rejected.
-const createTally = () => {
-  const tally = { rows: 0, rejected: 0, rejections: [] };
-  const refuseIfAllRejected = () => {
-    if (tally.rejected && tally.rejected === tally.rows) {
-      const [{ line, reason }] = tally.rejections;
-      throw new Refusal(
-        'no_good_rows',
-        `No row could be read. Line ${line}: ${reason}`,
-      );
-    }
-  };
-  const attempt = (readRow, row, line) => {
-    tally.rows += 1;
-    try {
-      return readRow(row, line);
-    } catch (problem) {
-      if (!(problem instanceof BadRow)) {
-        throw problem;
-      }
-      tally.rejected += 1;
-      if (tally.rejected <= LIMITS.keptRejections) {
-        tally.rejections.push({ line, reason: problem.message });
-      }
-    }
-  };
-  return { tally, attempt, refuseIfAllRejected };
-};
+const filledWidth = cells => cells.findLastIndex(cell => cell.trim()) + 1;
+const cellsOf = row => row.cells();
 
-const rowsOf = ({ layout, scanSheet }, chunks, attempt) => {
+const rowsOf = ({ layout, scanSheet }, chunks, { attempt, reject }) => {
   const { delimiter, header, positions, firstLine, notice } = layout;
-  const picked = [...new Set(Object.values(positions))]
-    .filter(position => position !== undefined)
-    .sort((a, b) => a - b);
-  // Rows have the shape of plainRowPattern's captures.
+  const width = header.length;
   const at = Object.fromEntries(
-    Object.entries(positions).map(([name, position]) => [
-      name,
-      BLANK + 1 + picked.indexOf(position),
-    ]),
+    Object.entries(positions).map(([name, column]) => [name, column ?? width]),
   );
-  const pick = cells => ['', '', ...picked.map(column => cells[column] ?? '')];
-  const filledWidth = cells => cells.findLastIndex(cell => cell.trim()) + 1;
-  const isHeader = row => row[BLANK + 1] === header[picked[0]];
-  const isBlank = row =>
-    row.every((cell, index) => index <= BLANK || !cell.trim());
+  const used = Object.values(at).filter(column => column < width);
+  const [firstUsed, lastUsed] = [Math.min(...used), Math.max(...used)];
+  const isHeading = cell => headingKey(cell) === headingKey(header[firstUsed]);
 
   // With a cell too many or too few, values would be read from the wrong columns.
-  const checkShape = cells => {
-    if (!cells) {
-      throw new BadRow('A quote is opened and never closed');
-    }
-    if (
-      delimiter &&
-      (cells.length <= picked.at(-1) || filledWidth(cells) > header.length)
-    ) {
-      throw new BadRow(
-        `The row has ${cells.length} cells, and the header has ${header.length}`,
-      );
-    }
-    return cells;
-  };
+  const isMisshapen = cells =>
+    delimiter && (cells.length <= lastUsed || filledWidth(cells) > width);
 
+  // Yields batches of what `readRow` gives for each Row, unless that is undefined,
+  // and pauses now and then even with nothing to give.
   async function* read(readRow) {
     let batch = [];
-    const take = (reading, row, line) => {
-      const record = line < firstLine ? undefined : attempt(reading, row, line);
+    let taken = 0;
+    const take = (row, line) => {
+      const record = attempt(readRow, row, line, cellsOf);
+      taken += 1;
       if (record !== undefined) {
         batch.push(record);
       }
     };
-    const readCells = (cells, line) => readRow(pick(checkShape(cells)), line);
-    const onRow = (cells, line) => {
-      if (!cells || (filledWidth(cells) && !isHeader(pick(cells)))) {
-        take(readCells, cells, line);
+
+    const oddRow = new Row(width);
+    const onRow = (cells, line, isUnclosed) => {
+      if (line < firstLine || !filledWidth(cells)) {
+        return;
+      }
+      if (
+        cells.reduce((sum, cell) => sum + cell.length, 0) > LIMITS.lineLength
+      ) {
+        throw lineTooLong(`Line ${line}`);
+      }
+      if (isUnclosed) {
+        reject(line, 'A quote is opened and never closed', cells);
+      } else if (isMisshapen(cells)) {
+        reject(
+          line,
+          `The row has ${cells.length} cells, and the header has ${width}`,
+          cells,
+        );
+      } else if (!isHeading(cells[firstUsed] ?? '')) {
+        oddRow.setCells(cells);
+        take(oddRow, line);
       }
     };
-    const onPlainRow = (row, line) => {
-      if (!isHeader(row) && !isBlank(row)) {
-        take(readRow, row, line);
-      }
-    };
+
+    const plainRow = new Row(width);
+    const holdsData = remembering(
+      firstUsed,
+      cell => Boolean(cell.trim()) && !isHeading(cell),
+    );
+    const onPlainRow = line =>
+      line >= firstLine && plainRow.cellCount > lastUsed && holdsData(plainRow)
+        ? take(plainRow, line)
+        : onRow(plainRow.cells(), line);
+
     const steps = scanSheet
       ? scanSheet(chunks(), onRow)
       : scanDelimited(decodeText(chunks()), {
           delimiter,
-          plainRow: plainRowPattern(delimiter, header.length, picked),
+          plainRow,
           onPlainRow,
           onRow,
         });
     try {
       while (!(await steps.next()).done) {
-        if (batch.length >= ROWS_PER_BATCH) {
+        if (taken >= ROWS_PER_BATCH) {
           yield batch;
-          batch = [];
+          [batch, taken] = [[], 0];
         }
       }
       yield batch;
@@ -110,7 +94,7 @@ const rowsOf = ({ layout, scanSheet }, chunks, attempt) => {
     }
   }
 
-  return { at, has: name => at[name] > BLANK, header, notice, read };
+  return { at, has: name => at[name] < width, header, notice, read };
 };
 
 // `onProgress(bytesRead, rows)` is called for each chunk.
@@ -128,6 +112,6 @@ export const openTable = (source, onProgress) => {
     ...counting,
     bytes: source.bytes,
     text: () => wholeText(chunks()),
-    ...(source.layout && rowsOf(source, chunks, counting.attempt)),
+    ...(source.layout && rowsOf(source, chunks, counting)),
   };
 };

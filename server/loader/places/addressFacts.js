@@ -58,10 +58,10 @@ const complexFacts = (row, at, nameCells) => ({
   names: [...new Set(nameCells.map(cell => nameKey(textCell(cell, '단지명'))))]
     .filter(Boolean)
     .join('\t'),
-  households: isEmptyCell(row[at.households])
+  households: isEmptyCell(row.cell(at.households))
     ? null
-    : wholeCell(row[at.households], '세대수', 0, MAX_HOUSEHOLDS) || null,
-  completionYear: yearCell(row[at.approvedOn], '사용승인일'),
+    : wholeCell(row.cell(at.households), '세대수', 0, MAX_HOUSEHOLDS) || null,
+  completionYear: yearCell(row.cell(at.approvedOn), '사용승인일'),
 });
 
 export const registerReader = factFile({
@@ -79,14 +79,16 @@ export const registerReader = factFile({
     approvedOn: ['사용승인일'],
   },
   readRow: (row, at) => ({
-    ...addressCell(row[at.address], '주소'),
+    ...addressCell(row.cell(at.address), '주소'),
     ...complexFacts(row, at, [
-      row[at.name],
-      row[at.ledgerName],
-      row[at.roadName],
+      row.cell(at.name),
+      row.cell(at.ledgerName),
+      row.cell(at.roadName),
     ]),
     type:
-      wholeCell(row[at.type], '단지종류', 1, 3) === 1 ? 'apartment' : 'villa',
+      wholeCell(row.cell(at.type), '단지종류', 1, 3) === 1
+        ? 'apartment'
+        : 'villa',
   }),
 });
 
@@ -113,9 +115,9 @@ export const seoulFactsReader = factFile({
     lat: ['좌표Y'],
   },
   readRow: (row, at) => ({
-    ...addressCell(row[at.address], 'kapt도로명주소'),
-    ...complexFacts(row, at, [row[at.name]]),
-    ...positionIfAny(row[at.lat], row[at.lng]),
+    ...addressCell(row.cell(at.address), 'kapt도로명주소'),
+    ...complexFacts(row, at, [row.cell(at.name)]),
+    ...positionIfAny(row.cell(at.lat), row.cell(at.lng)),
     type: 'apartment',
   }),
 });
@@ -129,8 +131,8 @@ export const coordinatesReader = factFile({
     lng: ['경도', 'lng', 'lon', 'longitude'],
   },
   readRow: (row, at) => ({
-    ...addressCell(row[at.address], '주소'),
-    ...positionCells(row[at.lat], row[at.lng]),
+    ...addressCell(row.cell(at.address), '주소'),
+    ...positionCells(row.cell(at.lat), row.cell(at.lng)),
   }),
 });
 
@@ -171,15 +173,15 @@ export const entrancesReader = factFile({
       : undefined,
   readRow(row, at) {
     const level =
-      wholeCell(row[at.underground], '지하여부', 0, 9) === 1 ? '지하' : '';
-    const main = wholeCell(row[at.main], '건물본번', 0, 99_999);
-    const sub = wholeCell(row[at.sub] || '0', '건물부번', 0, 99_999);
+      wholeCell(row.cell(at.underground), '지하여부', 0, 9) === 1 ? '지하' : '';
+    const main = wholeCell(row.cell(at.main), '건물본번', 0, 99_999);
+    const sub = wholeCell(row.cell(at.sub) || '0', '건물부번', 0, 99_999);
     return {
       ...addressCell(
-        `${row[at.province]} ${row[at.district]} ${row[at.road]} ${level}${main}-${sub}`,
+        `${row.cell(at.province)} ${row.cell(at.district)} ${row.cell(at.road)} ${level}${main}-${sub}`,
         '도로명',
       ),
-      ...entrancePosition(row[at.x], row[at.y]),
+      ...entrancePosition(row.cell(at.x), row.cell(at.y)),
     };
   },
 });

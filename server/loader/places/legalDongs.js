@@ -11,11 +11,14 @@ import { publishChange } from '../complexes/publishChange.js';
 import { stageChange } from '../complexes/stageChange.js';
 import { storeRows, sweepRows } from '../storeRows.js';
 
-const abolishedCell = choiceCell('폐지여부', { 존재: 0, 현존: 0, 폐지: 1 });
+const abolishedCell = cell =>
+  choiceCell(cell, '폐지여부', { 존재: 0, 현존: 0, 폐지: 1 });
 
 const readRow = (row, at) => {
-  const code = String(wholeCell(row[at.code], '법정동코드', 1e9, 1e10 - 1));
-  const fullName = textCell(row[at.name], '법정동명');
+  const code = String(
+    wholeCell(row.cell(at.code), '법정동코드', 1e9, 1e10 - 1),
+  );
+  const fullName = textCell(row.cell(at.name), '법정동명');
   if (!fullName || (code !== districtCodeOf(code) && !fullName.includes(' '))) {
     throw badCell(
       '법정동명',
@@ -23,7 +26,7 @@ const readRow = (row, at) => {
       'expected the full name, from the province down',
     );
   }
-  return { code, fullName, abolished: abolishedCell(row[at.state]) };
+  return { code, fullName, abolished: abolishedCell(row.cell(at.state)) };
 };
 
 // The lists carry no date, but codes are only ever added or abolished. So the

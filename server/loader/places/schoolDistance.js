@@ -1,6 +1,6 @@
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../../../domain/groupBy.js';
 
 // Further than this, the list of schools probably does not cover the place.
 const MAX_DISTANCE_KM = 10;

@@ -5,15 +5,18 @@ import { storeRows, sweepRows } from '../storeRows.js';
 import { positionCells } from './addresses.js';
 
 const openElementarySchool = (row, at) => {
-  const isElementary = textCell(row[at.level], '학교급구분') === '초등학교';
-  const isOpen = ['', '운영'].includes(textCell(row[at.state], '운영상태'));
+  const isElementary =
+    textCell(row.cell(at.level), '학교급구분') === '초등학교';
+  const isOpen = ['', '운영'].includes(
+    textCell(row.cell(at.state), '운영상태'),
+  );
   return isElementary && isOpen
     ? {
-        ...positionCells(row[at.lat], row[at.lng]),
-        authority: textCell(row[at.authority], '교육지원청명'),
-        asOf: isEmptyCell(row[at.asOf])
+        ...positionCells(row.cell(at.lat), row.cell(at.lng)),
+        authority: textCell(row.cell(at.authority), '교육지원청명'),
+        asOf: isEmptyCell(row.cell(at.asOf))
           ? ''
-          : dateCell(row[at.asOf], '데이터기준일자'),
+          : dateCell(row.cell(at.asOf), '데이터기준일자'),
       }
     : undefined;
 };
