@@ -12,6 +12,7 @@ import {
   initialsOf,
   joinWords,
   shortFormsOf,
+  spellLetters,
   stemOf,
   wordsOf,
 } from './spelling.js';
@@ -90,7 +91,7 @@ export const describePlace = place => {
   }
   const names = place.names.map(oneWord).filter(Boolean);
   for (const name of names) {
-    words.add(name).add(initialsOf(name));
+    words.add(name).add(initialsOf(name)).add(spellLetters(name));
     const [, stem, number] = NAME_AND_NUMBER.exec(name) ?? [];
     // A building named after another lot must not pass for that lot.
     if (stem && !/[동리가로길]$/.test(stem)) {

@@ -1,8 +1,9 @@
+import { disassemble } from 'es-hangul';
 import { textOf } from './indexBuilder.js';
 import { exactKey, numbered, VOCABULARY_HASHES } from './keys.js';
-import { parseQuery, takesNumber } from './parseQuery.js';
+import { parseQuery, readingsOf, takesNumber } from './parseQuery.js';
 import { hasKey, placesUnder } from './postings.js';
-import { joinWords } from './spelling.js';
+import { initialsOf, joinWords, spellLetters } from './spelling.js';
 import { termMatcher } from './termMatcher.js';
 
 // A vague query is ranked among its first matches only, so that its cost does
@@ -55,14 +56,15 @@ const numberedWords = terms =>
 const nameAmong = terms =>
   joinWords(terms.filter(term => term.kind === 'name').map(term => term.text));
 
-const exactMatches = (index, { name, typed, split, address }, limit) => {
+const exactMatches = (index, parsed, limit) => {
+  const { name, typed, split, address, laterRegions } = parsed;
   // The last reading drops whatever was pasted after an address, such as a
   // building name that the public file spells another way.
   for (const [terms, words] of [
     [split, numberedWords(split)],
     [[], address.length > 0 ? [] : [name]],
     [typed, address.length > 0 ? [] : [nameAmong(typed)]],
-    [address, numberedWords(address)],
+    [[...address, ...laterRegions], numberedWords(address)],
   ]) {
     const places = words
       .filter(Boolean)
@@ -74,23 +76,83 @@ const exactMatches = (index, { name, typed, split, address }, limit) => {
   return [];
 };
 
+const partialMatches = (index, { typed, split }, limit) => {
+  const places = matching(index, typed, limit);
+  return places.length < limit && split.length > typed.length
+    ? [...places, ...matching(index, split, limit)]
+    : places;
+};
+
+// The files say 은마, 상계주공5 and 에스케이뷰 where people type 은마아파트 B동,
+// 상계주공 5단지 and SK뷰.
+const AFTER_A_NAME =
+  /(?<=.\S)(?:(?<=\d)(?:차|단지))?(?: ?(?:아파트|apt|빌라))?(?: [가나다라마바a-z]동)? ?$/;
+
+const renamed = (index, reading, parse, limit) => {
+  const plainer = spellLetters(reading.replace(AFTER_A_NAME, ''));
+  if (plainer === reading) {
+    return [];
+  }
+  const parsed = parse(plainer);
+  return [
+    ...exactMatches(index, parsed, limit),
+    ...partialMatches(index, parsed, limit),
+  ];
+};
+
+// On the way to 빌리지 a keyboard shows 빌맂, whose keystrokes start the name's.
+const whileComposing = (index, reading, parse, limit) => {
+  const [word] = /[가-힣]{2,}$/.exec(reading) ?? [];
+  if (!word) {
+    return [];
+  }
+  const sofar = reading.slice(0, -1) + initialsOf(word.at(-1));
+  const keystrokes = disassemble(word.slice(-2));
+  const candidates = new RegExp(`${word.at(-2)}(?=(..?))`, 'g');
+  return partialMatches(index, parse(sofar), limit).filter(place =>
+    [...textOf(index, place).matchAll(candidates)].some(([first, rest]) =>
+      disassemble(first + rest).startsWith(keystrokes),
+    ),
+  );
+};
+
+// The same dong or road and number, whatever was written around them.
+const sameNumber = (index, { address }, limit) =>
+  numberedWords(address.slice(-2)).flatMap(word =>
+    matching(index, [], limit, word),
+  );
+
 // Gives [{ id, exact, elsewhere }], best first. `elsewhere` marks a place that
 // only resembles an address which the query spelled out in full.
 export const findPlaces = (index, query, limit) => {
-  const parsed = parseQuery(query, word =>
-    VOCABULARY_HASHES.every(hash => hasKey(index, hash(word))),
+  const isPlace = word =>
+    VOCABULARY_HASHES.every(hash => hasKey(index, hash(word)));
+  const parse = reading => parseQuery(reading, isPlace);
+  const readings = readingsOf(query);
+  const parsed = readings.map(parse);
+  const [likeliest] = parsed;
+  const elsewhere = likeliest.address.length >= TERMS_IN_FULL_ADDRESS;
+
+  const hits = new Map();
+  const add = (places, marks) => {
+    for (const place of places.filter(each => !hits.has(each))) {
+      hits.set(place, { id: index.ids[place], exact: false, ...marks });
+    }
+  };
+  add(
+    parsed.flatMap(each => exactMatches(index, each, limit)),
+    { exact: true, elsewhere: false },
   );
-  const { typed, split, address } = parsed;
-  const exact = new Set(exactMatches(index, parsed, limit));
-  const places = new Set(exact);
-  for (const terms of split.length > typed.length ? [typed, split] : [typed]) {
-    if (places.size < limit) {
-      matching(index, terms, limit).forEach(place => places.add(place));
+  if (hits.size < limit) {
+    add(partialMatches(index, likeliest, limit), { elsewhere });
+  }
+  for (const loosely of [renamed, whileComposing]) {
+    if (hits.size === 0) {
+      add(loosely(index, readings[0], parse, limit), { elsewhere });
     }
   }
-  return [...places].slice(0, limit).map(place => ({
-    id: index.ids[place],
-    exact: exact.has(place),
-    elsewhere: !exact.has(place) && address.length >= TERMS_IN_FULL_ADDRESS,
-  }));
+  if (hits.size === 0) {
+    add(sameNumber(index, likeliest, limit), { elsewhere: true });
+  }
+  return [...hits.values()].slice(0, limit);
 };

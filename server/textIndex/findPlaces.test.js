@@ -15,6 +15,8 @@ const PLACES = [
   ['목련빌라', '서울특별시 동작구 상도1동', '554-7', '4.19로9길 17'],
   ['현대5', '서울특별시 동작구 상도동', '554-7', null],
   ['벽산 e-편한(가동)', '충청북도 청주시 상당구 용암동', '12', '중고개로 1'],
+  ['성원빌라', '서울특별시 동작구 신대방동', '366', ''],
+  ['들국화', '서울특별시 동작구 대방동', '41', ''],
   ['호수마을', '강원특별자치도 춘천시 퇴계동|강원도 춘천군 옛골동', '9', ''],
 ];
 
@@ -44,6 +46,19 @@ const EXACT = {
     '청운동 89의 17',
     '청운동 89번지 17호',
     '청운동 89 17',
+    '청운동 89번지의 17',
+    '청운동 89-17호',
+    '청운동 89ㅡ17',
+    '청운동 89.17',
+    '청운동 89번지 17',
+    '청운동 89-17-201',
+    '대지위치 종로구 청운동 지번 89-17',
+    '청운동 89\u200b-17',
+    '주소: 청운동 89-17',
+    '110-030 서울 청운동 89-17',
+    '청운본동 89-17',
+    '청운동 89-17 다른이름 종로구',
+    '자하문로 28 번길 17',
     '청운동 0089-0017',
     '청운동　８９–１７',
     '청운동 89-17 궁정빌라 가동 지하 1층 제비01호',
@@ -58,6 +73,7 @@ const EXACT = {
     '궁정빌리지 청운동 201호',
     '궁정빌리지청운동89-17',
   ],
+  이웃빌라: ['청운동 89번지 170호', '청운동 89 170, 201호'],
   산마루: ['청운동 산 89-17', '청운동산89-17'],
   궁정빌리지2차: ['청운동 89', '청운동 89-0', '청운동 89번지 201호'],
   서울숲자이: ['금호동 4가 800', '성동구금호동4가800'],
@@ -82,6 +98,10 @@ test('part of a name or an address is enough', () => {
     ['ㅊㅇㄷ ㅇㄷㅈ', '언덕집'],
     ['ㅄ', '벽산 e-편한(가동)'],
     ['이웃ㅂ', '이웃빌라'],
+    ['궁정빌맂', '궁정빌리지2차'],
+    ['서울숲자이 아파트 B동', '서울숲자이'],
+    ['현대 5단지', '현대5'],
+    ['벽산이편한', '벽산 e-편한(가동)'],
     ['자이', '서울숲자이'],
     ['서울숲', '서울숲자이'],
     ['상도현대', '현대5'],
@@ -98,15 +118,53 @@ test('rank orders equal matches', () => {
 });
 
 test('every word has to match', () => {
-  for (const query of ['부산 청운동 89-17', '상도동 7', '없는빌라', '', '()']) {
+  for (const query of [
+    '상도동 7',
+    '없는빌라',
+    '대방동 성원빌라',
+    '궁정빌런',
+    '',
+    '()',
+  ]) {
     assert.deepEqual(find(query), [], query);
   }
 });
 
 test('the neighbours of an absent address are marked as other places', () => {
-  const hits = find('서울특별시 종로구 청운동 89-1');
-  assert.ok(hits.length > 0);
-  assert.ok(hits.every(hit => hit.elsewhere && !hit.exact));
+  for (const query of [
+    '서울특별시 종로구 청운동 89-1',
+    '부산 청운동 89-17',
+    '청운동 89-17 부산',
+    '청운동 89-17 동작구',
+  ]) {
+    const hits = find(query);
+    assert.ok(hits.length > 0, query);
+    assert.ok(
+      hits.every(hit => hit.elsewhere && !hit.exact),
+      query,
+    );
+  }
+});
+
+test('no spelling of an absent lot passes for its main number', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 220, max: 299 }),
+      fc.constantFrom(
+        '-',
+        ' - ',
+        '의',
+        '번지의 ',
+        '번지 ',
+        'ㅡ',
+        '~',
+        '_',
+        '–',
+      ),
+      (sub, dash) => !find(`청운동 89${dash}${sub}호`).some(hit => hit.exact),
+    ),
+    { seed: 3, numRuns: 200 },
+  );
 });
 
 test('word order and spacing never change the first result', () => {

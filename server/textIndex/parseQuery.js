@@ -7,18 +7,19 @@ const LONGEST_PLACE_WORD = 16;
 
 const REWRITES = [
   [/\s+/g, ' '],
-  // The country and the postal code.
+  // Headings, the country and the postal code, old or new.
+  [/(?<![가-힣])(?:주소지?|소재지|대지위치|도로명|지번)+(?![가-힣])/g, ''],
+  [/^ ?\(?\d{3}-\d{3}\)?(?=.*[동리가로길] ?산? ?\d)/g, ' '],
   [/대한민국|(?<![\p{L}\d-])(?:우\)? ?)?\d{5}(?![\p{L}\d-])/gu, ' '],
-  // 89의 17, 89 - 17, 89번지 17호 and 89 17 are all lot 89-17.
-  [/(?<=\d) ?(?:-|의) ?(?=\d)/g, '-'],
-  [/(?<![\d-])(\d+) ?번지 ?(\d{1,2})호/g, '$1-$2'],
-  [/(?<=[동리가산] ?\d+) (?=\d{1,2}(?: |$))/g, '-'],
+  // 89의 17, 89번지의 17, 89 - 17 and 89-17호 are all lot 89-17.
+  [/(?<=\d) ?(?:-|(?:번지 ?)?의) ?(?=\d)/g, '-'],
+  [/(?<=(?:[가-힣]\d?[동리]|[가산]) ?\d+-\d+)(?:-\d+호?|호)/g, ' '],
   [/(?<=\d) ?(?:번지|번(?![가-힣]))/g, ' '],
   // 0089-0017 and 634-0, as registers print them.
   [/(?<=[동리가산] ?|\d-)0+(?=\d)/g, ''],
   [/(?<=\d)-0(?!\d)/g, ''],
   // 자하문로 28길, 금호동 4가, 산 19-4 and 을지로 지하 12.
-  [/(?<=[로길]) (?=\d+ ?[가-힣]{0,2}길)(\d+) ?/g, '$1'],
+  [/(?<=[가-힣]) ?(\d+) ?(?=[가-힣]{0,2}길(?![가-힣]))/g, '$1'],
   [/(?<=[동로]) (?=\d가(?![가-힣]))/g, ''],
   [/(?<=(?:^|[ 동리가])산) (?=\d)/g, ''],
   [/(?<=[로길]) ?지하 ?(?=\d+(?![\d층호]))/g, ' '],
@@ -62,6 +63,26 @@ const settleNumberedDongs = (text, isPlace) =>
     return endsWithPlace(`${before}동`, isPlace) ? `${before}동` : `${before} `;
   });
 
+// 면목본동 is filed under 면목동. Seoul's 12길 is 12번길 elsewhere, and people mix them.
+const OTHER_SPELLINGS = [
+  [/[가-힣]{2}본동/g, dong => dong.replace('본동', '동')],
+  [
+    /[가-힣]+\d+번?길/g,
+    road => road.replace(/번?길$/, end => (end === '길' ? '번길' : '길')),
+  ],
+];
+
+const respellPlaces = (typed, isPlace) =>
+  OTHER_SPELLINGS.reduce(
+    (text, [pattern, respell]) =>
+      text.replace(pattern, written =>
+        !isPlace(written) && isPlace(respell(written))
+          ? respell(written)
+          : written,
+      ),
+    typed,
+  );
+
 const placeAtStart = (text, isPlace) => {
   for (let end = Math.min(text.length, LONGEST_PLACE_WORD); end > 1; end--) {
     if (isPlace(text.slice(0, end))) {
@@ -98,11 +119,36 @@ const splitWord = (word, isPlace) => {
 export const takesNumber = term =>
   term?.kind === 'place' && /[동리가로길]$/.test(term.text);
 
-// `isPlace` says whether a word is a known region or road. Gives:
+// Also those that have no data, so that 인천's 논현동 is not taken for Seoul's.
+const WIDE_REGION =
+  /^(?:서울|부산|대구|인천|광주|대전|울산|세종|경기|강원|제주|[충전경][남북]|[가-힣]{1,7}[시군구]|[가-힣]*(?:경기|강원|[남북]|자치)도)$/;
+
+// 89번지 17호, 89.17 and 89 17.
+const TWO_NUMBERS =
+  /(?<=(?:[가-힣]\d?[동리]|[가산]) ?\d+)(?: ?번지? ?(\d+)호|(?: ?번지?|[^\p{L}\d-]) ?(\d+)(?=번지|[ ,(]|$))/u;
+const LIKE_A_DOOR = /^\d{1,2}[01]\d$/;
+
+// Two numbers are a lot's two parts, but 89번지 201호 may also be a door on lot 89.
+// Gives the query's one or two readings.
+export const readingsOf = query => {
+  const text = fold(mendJamo(query)).replace(/\s+/g, ' ');
+  const [written, ...seconds] = TWO_NUMBERS.exec(text) ?? [];
+  if (!written) {
+    return [text];
+  }
+  const second = seconds.find(Boolean);
+  const asLot = text.replace(TWO_NUMBERS, `-${second} `);
+  return LIKE_A_DOOR.test(second) && !/\d호/.test(asLot)
+    ? [asLot, text]
+    : [asLot];
+};
+
+// Takes one reading. `isPlace` says whether a word is a known region or road. Gives:
 // - name: the whole query as one building name;
 // - typed: its words as they stand, and split: with missing spaces put back;
-// - address: only what leads up to a lot or building number, if it has one.
-export const parseQuery = (query, isPlace) => {
+// - address: only what leads up to a lot or building number, if it has one;
+// - laterRegions: the provinces and districts that are named after that number.
+export const parseQuery = (reading, isPlace) => {
   const termOf = text => {
     if (NUMBER.test(text)) {
       return { text, kind: 'number' };
@@ -113,10 +159,12 @@ export const parseQuery = (query, isPlace) => {
   const splitTerms = text =>
     termsOf(wordsOf(text).flatMap(word => splitWord(word, isPlace)));
 
-  const folded = fold(mendJamo(query));
-  const cleaned = REWRITES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    settleNumberedDongs(folded, isPlace),
+  const cleaned = respellPlaces(
+    REWRITES.reduce(
+      (text, [pattern, replacement]) => text.replace(pattern, replacement),
+      settleNumberedDongs(reading, isPlace),
+    ),
+    isPlace,
   );
   const split = splitTerms(cleaned);
   const unbracketed = cleaned.replace(/[([][^)\]]*[)\]]?/g, ' ');
@@ -124,10 +172,17 @@ export const parseQuery = (query, isPlace) => {
   const numberAt = outside.findIndex(
     (term, at) => term.kind === 'number' && takesNumber(outside[at - 1]),
   );
+  const typed = termsOf(wordsOf(cleaned));
+  const address = outside.slice(0, numberAt + 1);
+  // After a district, such a word is more likely the end of a name: 더 갤럭시.
+  const namesDistrict = address.some(term => /[군구]$/.test(term.text));
   return {
-    name: joinWords(wordsOf(folded)),
-    typed: termsOf(wordsOf(cleaned)),
+    name: joinWords(wordsOf(reading)),
+    typed,
     split,
-    address: outside.slice(0, numberAt + 1),
+    address,
+    laterRegions: namesDistrict
+      ? []
+      : typed.filter(term => WIDE_REGION.test(term.text)),
   };
 };

@@ -17,7 +17,10 @@ export const fold = text =>
   text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[‐-―−]/g, '-')
+    // Pasted text can carry invisible marks.
+    .replace(/\p{Cf}/gu, '')
+    // On a Korean keypad the vowel ㅡ is nearer to hand than a dash.
+    .replace(/[‐-―−]|(?<=\d)[\u1173~_](?=\d)/g, '-')
     // Roads named after a date: 4.19로, 3·15대로.
     .replace(/(?<=\d)[.·](?=\d+[가-힣]*로)/g, '');
 
@@ -31,6 +34,19 @@ export const joinWords = words =>
     .join(' ')
     .replace(/(?<=\d) (?=\d)/g, '.')
     .replaceAll(' ', '');
+
+const LETTER_NAMES =
+  '에이 비 씨 디 이 에프 지 에이치 아이 제이 케이 엘 엠 엔 오 피 큐 알 에스 티 유 브이 더블유 엑스 와이 제트'.split(
+    ' ',
+  );
+
+// 에스케이 for sk, 이편한 for e편한. A longer run of letters is a word.
+export const spellLetters = folded =>
+  folded.replace(/(?<![a-z])[a-z]{1,3}(?![a-z])/g, letters =>
+    [...letters]
+      .map(letter => LETTER_NAMES[parseInt(letter, 36) - 10])
+      .join(''),
+  );
 
 export const initialsOf = word =>
   word.normalize('NFD').replace(/[\u1160-\u11ff]/g, '');

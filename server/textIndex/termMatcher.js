@@ -30,28 +30,31 @@ const numberMatcher = number => ({
   },
 });
 
-const wordScorer = word => {
+const wordScorer = (word, kind) => {
   if (/[\u1100-\u1112]/.test(word) && /[가-힣]/.test(word)) {
     const pattern = patternWithInitials(word);
     return text => (pattern.test(text) ? INSIDE : ABSENT);
   }
   const start = ` ${word}`;
   const whole = ` ${word} `;
+  // 면목동 is not 목동, nor is 강서구 서구.
+  const isFullPlace = kind === 'place' && /[구군동리로길]$/.test(word);
+  const endsAnother = text => isFullPlace && text.includes(`${word} `);
   return text => {
     if (!text.includes(start)) {
-      return text.includes(word) ? INSIDE : ABSENT;
+      return text.includes(word) && !endsAnother(text) ? INSIDE : ABSENT;
     }
     return text.includes(whole) ? WHOLE : AT_START;
   };
 };
 
-const wordMatcher = word => {
+const wordMatcher = (word, kind) => {
   const keys = pairKeys(word);
   return {
     keys: keys.length > 0 ? keys : [gramKey(word, 0, 1)],
-    score: wordScorer(word),
+    score: wordScorer(word, kind),
   };
 };
 
 export const termMatcher = ({ kind, text }) =>
-  kind === 'number' ? numberMatcher(text) : wordMatcher(text);
+  kind === 'number' ? numberMatcher(text) : wordMatcher(text, kind);
