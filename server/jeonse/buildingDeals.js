@@ -4,21 +4,55 @@ import { toCm2, toM2 } from '../../domain/area.js';
 import { addMonths } from '../../domain/dates.js';
 import { AREA_TOLERANCE_CM2 } from '../../domain/discount.js';
 import { RECENT_MONTHS } from '../../domain/jeonseUnits.js';
+import { compiledOnce } from '../addresses/compiledOnce.js';
 import { dongCodeOf } from '../regions/codes.js';
 
 const SHOWN_OF_EACH_KIND = 5;
 
 // A complex in a 리 carries the code of its 읍 or 면, so the name must agree too.
 // Until the list of legal dongs is loaded, a complex may have no code at all.
-const complexesOn = ({ regionCode, regionName, number }) => sql`
-  select id from complexes
-  where "dongCode" = ${dongCodeOf(regionCode)} and lot = ${number}
-    and "regionName" like ${`% ${regionName.split(' ').at(-1)}`}
-    and type <> 'officetel'
-  union all
-  select id from complexes
-  where "dongCode" is null and lot = ${number} and "regionName" = ${regionName}
-    and type <> 'officetel'`;
+const complexesOn = compiledOnce(
+  ({ dongCode, regionName, nameEnding, lot }) => sql`
+    select id from complexes
+    where "dongCode" = ${dongCode} and lot = ${lot}
+      and "regionName" like ${nameEnding} and type <> 'officetel'
+    union all
+    select id from complexes
+    where "dongCode" is null and lot = ${lot}
+      and "regionName" = ${regionName} and type <> 'officetel'`,
+);
+
+// Each list is read in the index's order, so that nothing has to be sorted.
+const latestDealsOf = compiledOnce(
+  ({ complexId, since, today, leastCm2, mostCm2, depositKrw }) => {
+    const sameSize = sql`"areaCm2" between ${leastCm2} and ${mostCm2}`;
+    const latest = (list, kind, condition, count = SHOWN_OF_EACH_KIND) => sql`
+      select * from (
+        select ${sql.lit(list)} as list, "complexId", kind, "dealDate",
+          "areaCm2", floor, "priceKrw", direct, renewal
+        from deals
+        where "complexId" = ${complexId} and kind = ${sql.lit(kind)}
+          and "dealDate" between ${since} and ${today}
+          and cancelled = 0 and ${condition}
+        order by "dealDate" desc, id desc limit ${sql.lit(count)}
+      ) as latest`;
+    return sql.join(
+      [
+        ...['sale', 'jeonse'].flatMap(kind => [
+          latest('sameSize', kind, sameSize),
+          latest('otherSize', kind, sql`not (${sameSize})`),
+        ]),
+        latest(
+          'reached',
+          'sale',
+          sql`${sameSize} and "priceKrw" <= ${depositKrw}`,
+          1,
+        ),
+      ],
+      sql` union all `,
+    );
+  },
+);
 
 const presentDeal = deal => ({
   complexId: deal.complexId,
@@ -29,33 +63,41 @@ const presentDeal = deal => ({
   priceKrw: deal.priceKrw,
   direct: Boolean(deal.direct),
   renewal: Boolean(deal.renewal),
+  sameSize: deal.list !== 'otherSize',
 });
+
+const newestFirst = (a, b) => Date.parse(b.dealDate) - Date.parse(a.dealDate);
 
 // The latest deals, those of this size first, and `saleAtOrBelowDeposit`: the
 // latest sale of this size that the deposit alone would have paid for.
 export const dealsOnLot = async (db, today, lot, { areaM2, depositKrw }) => {
-  const latest = (list, condition, count) => sql`
-    select * from (
-      select ${sql.lit(list)} as list, recent.* from recent where ${condition}
-      order by "sameSize" desc, "dealDate" desc, "priceKrw" limit ${sql.lit(count)}
-    ) as latest`;
-  const { rows } = await sql`
-    with recent as (
-      select "complexId", kind, "dealDate", "areaCm2", floor, "priceKrw", direct, renewal,
-        abs("areaCm2" - ${toCm2(areaM2)}) <= ${AREA_TOLERANCE_CM2} as "sameSize"
-      from deals
-      where "complexId" in (${complexesOn(lot)}) and kind in ('sale', 'jeonse')
-        and "dealDate" between ${addMonths(today, -RECENT_MONTHS)} and ${today}
-        and cancelled = 0
-    )
-    ${latest('sales', sql`kind = 'sale'`, SHOWN_OF_EACH_KIND)} union all
-    ${latest('jeonse', sql`kind = 'jeonse'`, SHOWN_OF_EACH_KIND)} union all
-    ${latest('reached', sql`kind = 'sale' and "sameSize" and "priceKrw" <= ${depositKrw}`, 1)}
-  `.execute(db);
-  const listed = list => rows.filter(row => row.list === list).map(presentDeal);
+  const complexes = await complexesOn(db, {
+    dongCode: dongCodeOf(lot.regionCode),
+    regionName: lot.regionName,
+    nameEnding: `% ${lot.regionName.split(' ').at(-1)}`,
+    lot: lot.number,
+  });
+  const byComplex = await Promise.all(
+    complexes.map(({ id }) =>
+      latestDealsOf(db, {
+        complexId: id,
+        since: addMonths(today, -RECENT_MONTHS),
+        today,
+        leastCm2: toCm2(areaM2) - AREA_TOLERANCE_CM2,
+        mostCm2: toCm2(areaM2) + AREA_TOLERANCE_CM2,
+        depositKrw,
+      }),
+    ),
+  );
+  const deals = byComplex.flat().sort(newestFirst);
+  const listed = (kind, ...lists) =>
+    lists
+      .flatMap(list => deals.filter(d => d.list === list && d.kind === kind))
+      .slice(0, SHOWN_OF_EACH_KIND)
+      .map(presentDeal);
   return {
-    recentSales: listed('sales'),
-    recentJeonse: listed('jeonse'),
-    saleAtOrBelowDeposit: listed('reached')[0] ?? null,
+    recentSales: listed('sale', 'sameSize', 'otherSize'),
+    recentJeonse: listed('jeonse', 'sameSize', 'otherSize'),
+    saleAtOrBelowDeposit: listed('sale', 'reached')[0] ?? null,
   };
 };
