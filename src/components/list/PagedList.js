@@ -58,6 +58,8 @@ const PagedList = ({ query, header, empty, footer, ...props }) => {
       onRefresh={refresh}
       onEndReached={query.hasNextPage ? loadMore : undefined}
       onEndReachedThreshold={1}
+      // Unbounded, every row that a long jump mounted would stay mounted.
+      maxItemsInRecyclePool={10}
       // Left on, it would hide a newly saved first row above the top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
