@@ -10,13 +10,36 @@ const LOCK_PATIENCE_MS = 60_000;
 const LOCK_POLL_MS = 1;
 const MAX_WAL_BYTES = 256 * 1024 * 1024;
 
-const statementsOf = database =>
-  new LRUCache({ max: 500, memoMethod: sql => database.prepare(sql) });
+const prepare = (database, sql) => {
+  const statement = database.prepare(sql);
+  const names =
+    statement.reader &&
+    statement
+      .raw()
+      .columns()
+      .map(({ name }) => name);
+  return { statement, names };
+};
 
-const run = (statement, parameters) =>
-  statement.reader
-    ? { rows: statement.all(parameters) }
-    : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+const statementsOf = database =>
+  new LRUCache({ max: 500, memoMethod: sql => prepare(database, sql) });
+
+// Built here, a row takes half the time that the addon needs for it.
+const rowOf = (names, values) => {
+  const row = {};
+  for (let index = 0; index < names.length; index += 1) {
+    row[names[index]] = values[index];
+  }
+  return row;
+};
+
+const run = ({ statement, names }, parameters) =>
+  names
+    ? { rows: statement.all(...parameters).map(values => rowOf(names, values)) }
+    : {
+        rows: [],
+        numAffectedRows: BigInt(statement.run(...parameters).changes),
+      };
 
 // Kysely's own driver has one connection, and waits for another process's
 // write lock inside a blocking call. That would freeze every read while a load
@@ -52,9 +75,9 @@ class EmbeddedDriver {
     if (connection.inTransaction) {
       return run(this.writes.memo(sql), parameters);
     }
-    const statement = this.reads.memo(sql);
-    if (statement.readonly) {
-      return run(statement, parameters);
+    const read = this.reads.memo(sql);
+    if (read.statement.readonly) {
+      return run(read, parameters);
     }
     await this.beginTransaction(connection);
     try {
@@ -72,7 +95,7 @@ class EmbeddedDriver {
     const deadline = Date.now() + LOCK_PATIENCE_MS;
     while (!connection.inTransaction) {
       try {
-        this.writes.memo('begin immediate').run();
+        this.writer.exec('begin immediate');
         connection.inTransaction = true;
       } catch (error) {
         if (!error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) {

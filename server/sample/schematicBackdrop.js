@@ -105,7 +105,7 @@ export const writeSchematicBackdrop = async (folder, dongs) => {
   for (const [name, features] of Object.entries(layers)) {
     await writeFile(
       path.join(folder, `sample-${name}.geojson`),
-      JSON.stringify({ type: 'FeatureCollection', features }),
+      JSON.stringify({ type: 'FeatureCollection', attribution: '', features }),
     );
   }
 };
