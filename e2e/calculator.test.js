@@ -91,10 +91,10 @@ test('a picked region brings the surcharge and the loan limit, in Korean on a sm
   await text(page, '대출 한도 4억 초과').waitFor();
 
   await page.getByRole('button', { name: '상세 조건' }).click();
-  await toggle(page, '기존 주택 6개월 내 처분').click();
-  await text(page, '대출 한도 3,600만 초과').waitFor();
   await toggle(page, '일시적 2주택').click();
   await line(page, '취득세', '27,300,000원');
+  await toggle(page, '기존 주택 6개월 내 처분').click();
+  await text(page, '대출 한도 3,600만 초과').waitFor();
   await checkAccessibility(page);
 });
 

@@ -22,6 +22,7 @@ const loanStampDuty = (loanKrw, { loan, borrowerSharePct }) => {
   const { dutyKrw } = bandUpTo(loan, loanKrw);
   return {
     krw: percentOf(dutyKrw, borrowerSharePct),
+    estimate: dutyKrw > 0,
     reasons: [
       dutyKrw
         ? { code: 'dutyShared', dutyKrw, ratePct: borrowerSharePct }

@@ -46,6 +46,7 @@ export const purchaseCost = (purchase, rates) => {
   const closingCosts = sumOfLines(amounts, CLOSING_LINES);
   const loanKrw = purchase.loanKrw ?? 0;
   const maxLoan = lines.maxLoan?.krw ?? null;
+  const loanShortfall = Math.max(loanKrw - (maxLoan ?? loanKrw), 0);
   return {
     ...amounts,
     taxRelief: lines.acquisitionTax.reliefKrw ?? 0,
@@ -54,7 +55,11 @@ export const purchaseCost = (purchase, rates) => {
     closingCosts,
     cashNeeded: purchase.priceKrw - loanKrw + total + closingCosts,
     maxLoan,
-    loanShortfall: Math.max(loanKrw - (maxLoan ?? loanKrw), 0),
+    loanShortfall,
+    // A smaller loan also has a smaller bond and duty.
+    cashAtLoanLimit: loanShortfall
+      ? purchaseCost({ ...purchase, loanKrw: maxLoan }, rates).cashNeeded
+      : null,
     reasons: byName(
       [...LINES, 'maxLoan'],
       name => lines[name]?.reasons?.filter(Boolean) ?? [],

@@ -62,6 +62,20 @@ test('only a second home can be temporary', () => {
   expect(cost({ ...temporary, homesAfter: 3 }).acquisitionTax).toBe(60e6);
 });
 
+test('an old home sold in time for the lender brings no surcharge', () => {
+  expect(
+    cost({ homesAfter: 2, regulated: true, sellingOldHome: true }),
+  ).toMatchObject({ acquisitionTax: 5e6, maxLoan: 200e6 });
+});
+
+test('the cash at the loan limit pays the costs of that loan, not of the one asked for', () => {
+  // 300M, 9,150,000, stamp 150,000, scrivener 759,000, bond 387,223, duty 75,000.
+  expect(cost({ regulated: true, loanKrw: 400e6 }).cashAtLoanLimit).toBe(
+    310_521_223,
+  );
+  expect(cost({ regulated: true, loanKrw: 200e6 }).cashAtLoanLimit).toBeNull();
+});
+
 test('reliefs do not stack, and over 85 m² a fifth returns as rural tax', () => {
   expect(
     cost({ priceKrw: 750e6, areaM2: 101, firstTime: true, childbirth: true }),

@@ -5,12 +5,12 @@ import {
   areaField,
   choiceField,
   flagField,
-  numberField,
   priceField,
   PROPERTY_TYPES,
   REQUIRED,
   wholeField,
 } from '../fields.js';
+import { percentField } from '../rates/tableFields.js';
 
 const LOAN_OVER_PRICE = bilingual(
   'The loan cannot be more than the price',
@@ -45,7 +45,7 @@ export const purchaseForm = object({
   depopulatingArea: optionalFlag(),
   redevelopmentZone: optionalFlag(),
   assessedKrw: priceField().nullable(),
-  agreedBrokeragePct: numberField()
+  agreedBrokeragePct: percentField()
     .min(0, RATE_RANGE)
     .max(3, RATE_RANGE)
     .nullable(),

@@ -116,10 +116,9 @@ const surchargeExemption = (purchase, rates) => {
   if (assessedKrw && assessedKrw <= limitKrw && !purchase.redevelopmentZone) {
     return { code: 'exemptLowAssessed', limitKrw };
   }
-  return (
-    homesAfter === 2 &&
-    purchase.temporaryTwoHomes && { code: 'exemptTemporary' }
-  );
+  // A sale in time for the lender is also in time for the tax office.
+  const sellsInTime = purchase.temporaryTwoHomes || purchase.sellingOldHome;
+  return homesAfter === 2 && sellsInTime && { code: 'exemptTemporary' };
 };
 
 const shareOfPrice = (priceKrw, ratePct, reason = { code: 'ofPrice' }) => ({
@@ -154,12 +153,15 @@ const standardTaxes = (purchase, rates, exemption) => {
         purchase.childbirth && childbirthRefusal(purchase, rates),
       ],
     },
+    // How a relief carries over to these two has weak support.
     educationTax: {
       krw: taxOn([dueKrw, standard.educationSharePct]),
+      estimate: reliefKrw > 0,
       reasons: [{ code: 'ofTax', ratePct: standard.educationSharePct }],
     },
     ruralTax: {
       krw: taxOn([priceKrw, standard.ruralPct], [reliefKrw, ruralSharePct]),
+      estimate: reliefKrw > 0,
       reasons: [
         { code: 'ofPrice', ratePct: standard.ruralPct },
         reliefKrw > 0 && { code: 'ofRelief', ratePct: ruralSharePct },
@@ -172,12 +174,17 @@ const homeTaxes = (purchase, rates) => {
   const { surcharge } = rates.tables;
   const tier = surchargeTier(purchase, surcharge);
   const exemption = tier !== 'standard' && surchargeExemption(purchase, rates);
-  return tier === 'standard' || exemption
-    ? standardTaxes(purchase, rates, exemption)
-    : flatTaxes(purchase.priceKrw, surcharge[tier], {
-        code: purchase.regulated ? 'surchargeRegulated' : 'surchargeElsewhere',
-        homes: purchase.homesAfter,
-      });
+  if (tier === 'standard' || exemption) {
+    return standardTaxes(purchase, rates, exemption);
+  }
+  const lines = flatTaxes(purchase.priceKrw, surcharge[tier], {
+    code: purchase.regulated ? 'surchargeRegulated' : 'surchargeElsewhere',
+    homes: purchase.homesAfter,
+  });
+  if (purchase.homesAfter === 2) {
+    lines.acquisitionTax.reasons.push({ code: 'mayBeTemporary' });
+  }
+  return lines;
 };
 
 export const taxLines = (purchase, rates) => {

@@ -57,16 +57,20 @@ export const list = (kind, entry, maxLength, label) =>
     label,
   );
 
+export const percentField = () =>
+  numberField().test(
+    'decimals',
+    TOO_PRECISE,
+    pct => !pct || +pct.toFixed(4) === pct,
+  );
+
 export const percent = (label, { min = 0, max }) => {
   const impossible = bilingual(
     `Impossible rate: enter ${min}% to ${max}%`,
     `있을 수 없는 비율이에요. ${min}~${max}% 사이로 입력해 주세요`,
   );
   return described(
-    numberField()
-      .min(min, impossible)
-      .max(max, impossible)
-      .test('decimals', TOO_PRECISE, pct => !pct || +pct.toFixed(4) === pct),
+    percentField().min(min, impossible).max(max, impossible),
     'percent',
     label,
   );

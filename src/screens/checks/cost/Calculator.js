@@ -51,7 +51,7 @@ const Calculator = ({ home, rates, children }) => {
           }}
         >
           {children}
-          <MainFields cost={cost} />
+          <MainFields purchase={purchase} cost={cost} rates={rates} />
           <MoreFields purchase={purchase} rates={rates} />
         </View>
         {cost && <CostResult purchase={purchase} cost={cost} />}

@@ -11,10 +11,11 @@ import {
 } from '../../../components';
 import { RegionPicker } from '../../../components/region';
 import { useFormat } from '../../../hooks';
+import IfRegulated from './IfRegulated';
 
 const HOME_COUNTS = [1, 2, 3, 4];
 
-const MainFields = ({ cost }) => {
+const MainFields = ({ purchase, cost, rates }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { values, setFieldValue } = useFormikContext();
@@ -48,6 +49,9 @@ const MainFields = ({ cost }) => {
           label: t(`cost.homes.${value}`),
         }))}
       />
+      {cost && !values.dongCode && (
+        <IfRegulated purchase={purchase} cost={cost} rates={rates} />
+      )}
       <Field>
         <MoneyField
           name="loanKrw"

@@ -67,10 +67,12 @@ const MoreFields = ({ purchase, rates }) => {
       {isHome && values.homesAfter === 2 && (
         <>
           <Question name="temporaryTwoHomes" values={surcharge.sellWithin} />
-          <Question
-            name="sellingOldHome"
-            values={{ months: loanLimit.sellWithinMonths }}
-          />
+          {values.temporaryTwoHomes && (
+            <Question
+              name="sellingOldHome"
+              values={{ months: loanLimit.sellWithinMonths }}
+            />
+          )}
         </>
       )}
       {Boolean(isHome || values.assessedKrw || errors.assessedKrw) && (

@@ -32,6 +32,29 @@ test('the depopulating area is asked about only once it matters', async () => {
   expect(screen.getByText(/takes off ₩3M/)).toBeOnTheScreen();
 });
 
+test('with no region, it says what a regulated one would change', async () => {
+  await renderScreen(CalculatorScreen, { routes, params: FLAT });
+  expect(screen.queryByText('Choose the region to be sure')).toBeNull();
+  await userEvent.paste(screen.getByLabelText('Loan'), '3억');
+  expect(screen.getByText(/limit the loan to ₩200M/)).toBeOnTheScreen();
+  await press('radio', '2 homes');
+  expect(screen.getByText(/would be ₩36.5M higher/)).toBeOnTheScreen();
+});
+
+test('keeping the old home after all brings the surcharge back', async () => {
+  await renderScreen(CalculatorScreen, {
+    routes,
+    params: { ...FLAT, dongCode: '1111010100' },
+  });
+  await press('radio', '2 homes');
+  await press('button', /More conditions/);
+  await press('switch', 'Temporary second home');
+  await press('switch', 'Selling the old home within 6 months');
+  expect(screen.queryByText('₩40,000,000')).toBeNull();
+  await press('switch', 'Temporary second home');
+  expect(screen.getByText('₩40,000,000')).toBeOnTheScreen();
+});
+
 test('offline from the first start, it answers from the shipped tables and says so', async () => {
   await renderScreen(CostPane, { offline: true });
   expect(screen.getByText(/came with the app/)).toBeOnTheScreen();

@@ -80,7 +80,7 @@ export const describeCost = (t, format, purchase, cost) => {
       cost.loanShortfall > 0 &&
       t('cost.shortfall', {
         amount: format.fullWon(cost.loanShortfall),
-        cash: format.fullWon(cost.cashNeeded + cost.loanShortfall),
+        cash: format.fullWon(cost.cashAtLoanLimit),
       }),
     cash: [
       row(t('cost.fields.priceKrw'), purchase.priceKrw),

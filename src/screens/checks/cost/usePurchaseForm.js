@@ -13,9 +13,12 @@ const statusAt = (code, rates) =>
 
 // Formik's own check lands a render late, which would leave a stale total on screen.
 const readPurchase = values => {
+  // A follow-up answer counts only while its question is shown.
+  const sellingOldHome = values.temporaryTwoHomes && values.sellingOldHome;
+  const answers = prepareDataForValidation({ ...values, sellingOldHome });
   try {
     return {
-      purchase: purchaseForm.validateSync(prepareDataForValidation(values), {
+      purchase: purchaseForm.validateSync(answers, {
         abortEarly: false,
       }),
     };
