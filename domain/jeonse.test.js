@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { assessAfterCut, assessJeonse, DEFECTS, ratioText } from './jeonse.js';
-import { jeonseCheckForm } from './jeonseForm.js';
+import { answersKept, jeonseCheckForm } from './jeonseForm.js';
 import { guarantee as standard } from './jeonseTable.js';
 import { matchingArea } from './jeonseUnits.js';
 
@@ -71,6 +71,25 @@ test('a blank claims field stays unknown', () => {
   expect(
     jeonseCheckForm.validateSync({ ...typed, seniorClaimsKrw: '' }),
   ).toEqual({ ...typed, areaM2: 45 });
+});
+
+test('a changed area keeps only the bad news, and a changed address nothing', () => {
+  const home = { addressKey: 'a', areaM2: 45 };
+  const earlier = {
+    ...home,
+    unitKey: '//201',
+    seniorClaimsKrw: 0,
+    titleEncumbered: false,
+    illegalBuilding: true,
+  };
+  expect(answersKept(earlier, home)).toMatchObject(earlier);
+  expect(answersKept(earlier, { ...home, areaM2: 46 })).toEqual({
+    seniorClaimsKrw: null,
+    titleEncumbered: null,
+    illegalBuilding: true,
+    nonResidential: null,
+  });
+  expect(answersKept(earlier, { ...home, addressKey: 'b' })).toEqual({});
 });
 
 test('a factor typed for a percentage is refused', () => {

@@ -14,6 +14,8 @@ const MAX_KEY_LENGTH = 200;
 
 export const MAX_SAVED_CHECKS = 1000;
 
+export const REGISTER_QUESTIONS = ['seniorClaimsKrw', ...DEFECTS];
+
 export const UNKNOWN_UNIT = bilingual(
   'This address has no such unit of that area. Choose the unit again',
   '이 면적에 해당하는 동·호수가 아니에요. 다시 선택해 주세요',
@@ -41,3 +43,19 @@ export const inputsOf = check =>
       check[name] ?? null,
     ]),
   );
+
+export const isSameHome = (one, other) =>
+  one.addressKey === other?.addressKey && one.areaM2 === other.areaM2;
+
+// The optional answers of an earlier check that still hold for new inputs.
+// Another area may be a corrected slip or another unit, so only bad news stays.
+export const answersKept = (earlier, inputs) => {
+  if (isSameHome(inputs, earlier)) {
+    return inputsOf(earlier);
+  }
+  return inputs.addressKey === earlier?.addressKey
+    ? Object.fromEntries(
+        REGISTER_QUESTIONS.map(name => [name, earlier[name] || null]),
+      )
+    : {};
+};

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { seedAssessed } from '../server/testing/seedAssessed.js';
-import { seedUser } from '../server/testing/seedPeople.js';
 import { seedComplex, seedDeals } from '../server/testing/seedPlaces.js';
 import { startTestServer } from '../server/testing/testServer.js';
 import { checkAccessibility } from './support/accessibility.js';
@@ -18,6 +17,19 @@ import { addressBox, checkVilla, headline } from './support/jeonse.js';
 const NO_PRICE = 'No assessed price for this address';
 const PRICE_ONLY = 'This covers the price alone';
 
+const TENANT = { email: 'sky@example.com', password: 'long enough' };
+
+const signUp = async server => {
+  const body = { ...TENANT, displayName: '김하늘' };
+  return (await server.call('POST /auth/signup', { body })).body;
+};
+
+const signIn = async page => {
+  await field(page, 'Email').fill(TENANT.email);
+  await field(page, 'Password').fill(TENANT.password);
+  await button(page, 'Sign in').click();
+};
+
 const openCheck = async (t, { signedIn, ...options } = {}) => {
   const server = await startTestServer(t);
   await seedAssessed(server, [
@@ -27,7 +39,7 @@ const openCheck = async (t, { signedIn, ...options } = {}) => {
   ]);
   const page = await openApp(t, server, {
     path: 'check/jeonse',
-    user: signedIn && (await seedUser(server)),
+    user: signedIn && (await signUp(server)),
     ...options,
   });
   const savedChecks = () =>
@@ -73,7 +85,33 @@ test('acceptance 5: an unknown address has no price, and nothing is saved', asyn
   await text(page, /choose it from the list/).waitFor();
   await text(page, 'No price is not a sign of safety').waitFor();
   await checkAccessibility(page);
+
+  // Lot 12 has no price, though its neighbour 12-3 does.
+  await addressBox(page).fill('청운동 12');
+  await button(page, 'My address is not listed').waitFor();
+  await button(page, 'Check the risk').click();
+  await text(page, NO_PRICE).waitFor();
+  assert.equal(await page.getByTestId('jeonse-verdict').count(), 0);
   assert.deepEqual(await savedChecks(), []);
+});
+
+test('a 401 leads to sign-in, and back to the filled form', async t => {
+  const { server, page, savedChecks } = await openCheck(t, { signedIn: true });
+  await checkVilla(page, '180000000');
+  await headline(page, 'Safe').waitFor();
+  await server.db.deleteFrom('sessions').execute();
+  await Promise.all([
+    page.waitForResponse(response => response.status() === 401),
+    button(page, 'Save to history').click(),
+  ]);
+  await signIn(page);
+  await button(page, 'Saved').waitFor();
+  assert.equal((await savedChecks()).length, 1);
+
+  await button(page, 'Edit inputs').click();
+  await button(page, /^햇살빌라/).waitFor();
+  assert.equal(await field(page, 'Exclusive area').inputValue(), '45');
+  assert.equal(await field(page, 'Deposit').inputValue(), '180,000,000');
 });
 
 test("a wrong area offers the building's own, and a unit can be chosen", async t => {
@@ -136,20 +174,15 @@ test('a deposit that reaches a sale price is warned of, in the share too', async
 
 test('a guest signs in to save, then reopens, updates and deletes', async t => {
   const { server, page, savedChecks } = await openCheck(t);
-  const body = { email: 'sky@example.com', password: 'long enough' };
-  await server.call('POST /auth/signup', {
-    body: { ...body, displayName: '김하늘' },
-  });
+  await signUp(server);
   await checkVilla(page, '180000000');
   await button(page, 'Save to history').click();
-  await field(page, 'Email').fill(body.email);
-  await field(page, 'Password').fill(body.password);
-  await button(page, 'Sign in').click();
+  await signIn(page);
   await button(page, 'Saved').waitFor();
 
   await tab(page, 'Account').click();
   await button(page, /^Jeonse history/).click();
-  await button(page, /^햇살빌라, Safe/).click();
+  await button(page, /^햇살빌라.*Safe 0.71/).click();
   await headline(page, 'Safe').waitFor();
   await answerRegister(page, () => field(page, 'Senior claims').fill('1억'));
   await checkAccessibility(page);
@@ -158,7 +191,7 @@ test('a guest signs in to save, then reopens, updates and deletes', async t => {
   assert.equal((await savedChecks()).length, 1);
 
   await button(page, 'Back').click();
-  await button(page, /^햇살빌라, Danger/).waitFor();
+  await button(page, /^햇살빌라.*Danger 1.11/).waitFor();
   await checkAccessibility(page);
   await button(page, 'Delete the check of 햇살빌라').click();
   await button(page, 'Delete').click();

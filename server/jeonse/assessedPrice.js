@@ -61,6 +61,10 @@ export const assessedPriceOf = (lot, { areaM2, unitKey }) => {
   const unit = cheapest(meant);
   return {
     ...lot.addressOf(unit.building),
+    // A lot can hold several buildings, and the tenant may mean any of them.
+    ...(meant.some(({ building }) => building.name !== unit.building.name) && {
+      buildingName: '',
+    }),
     areaM2: toM2(unit.areaCm2),
     priceKrw: unit.priceKrw,
     year: lot.year,

@@ -14,6 +14,8 @@ await seedAssessed(server, [
   { 호명: '202', 전용면적: 73.98, 공시가격: 335 * M },
   { 호명: 'B01', 전용면적: 73.98, 공시가격: 217 * M },
   { 호명: '301', 전용면적: 74.5, 공시가격: 150 * M },
+  { 부번: 9, 단지명: '벽산' },
+  { 부번: 9, 단지명: '건영', 단지코드: 2, 공시가격: 120 * M },
   { 법정동코드: '2611010100', 시도: '부산광역시', 공시가격: 900 * M },
 ]);
 
@@ -93,6 +95,29 @@ test('the cheapest unit answers until one is chosen', async () => {
   const [{ unitKey }] = body.items;
   assertHas(await preview({ ...home, unitKey }), { risk: 'safe' });
   assert.match((await preview({ unitKey })).fields.unitKey, /no such unit/);
+});
+
+test('of two buildings on a lot the cheaper answers, under neither name', async () => {
+  const addressKey = '1111010100-12-9';
+  assertHas(await preview({ addressKey }), {
+    buildingName: '',
+    risk: 'danger',
+  });
+  assertHas(await preview({ addressKey, unitKey: '벽산//201' }), {
+    buildingName: '벽산',
+    risk: 'safe',
+  });
+});
+
+test('one won past either mark moves the level up', async () => {
+  for (const [depositKrw, risk] of [
+    [201_600_000, 'safe'],
+    [201_600_001, 'caution'],
+    [252_000_000, 'caution'],
+    [252_000_001, 'danger'],
+  ]) {
+    assertHas(await preview({ depositKrw }), { risk });
+  }
 });
 
 test('the ceiling follows the address', async () => {

@@ -8,10 +8,12 @@ import { useCheckWords } from './useCheckWords';
 const HistoryRow = ({ check, deleteDisabled, onOpen, onDelete }) => {
   const { t } = useTranslation();
   const { home, terms, level, findings, checkedOn } = useCheckWords(check);
+  const verdict = `${level} ${ratioText(check.ratio)}`;
   const titles = findings.map(finding => finding.title);
+  const label = [home, check.address, verdict, ...titles, terms, checkedOn];
   return (
     <View>
-      <Card label={[home, level, ...titles, terms].join(', ')} onPress={onOpen}>
+      <Card label={label.join(', ')} onPress={onOpen}>
         <View style={styles.clearOfDelete}>
           <AppText variant="cardTitle">{home}</AppText>
           <AppText variant="small" color="muted">
@@ -19,7 +21,7 @@ const HistoryRow = ({ check, deleteDisabled, onOpen, onDelete }) => {
           </AppText>
         </View>
         <Row wrap gap="xs">
-          <Tag tone={check.risk} title={`${level} ${ratioText(check.ratio)}`} />
+          <Tag tone={check.risk} title={verdict} />
           {findings.map(({ title, tone }) => (
             <Tag key={title} tone={tone} title={title} />
           ))}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DEFECTS } from '../../../../domain/jeonse';
+import { isSameArea } from '../../../../domain/jeonseUnits';
 import { useFormat } from '../../../hooks';
 
 // Files write a unit as 101 or 101동, and as 201, 201호 or 지층.
@@ -40,6 +41,13 @@ const findingsOf = (check, t, format) => {
         date: format.date(sale.dealDate),
       }),
     },
+    !isSameArea(check.areaM2, check.assessedAreaM2) && {
+      tone: 'caution',
+      title: t('jeonse.finding.nearArea'),
+      detail: t('jeonse.finding.nearAreaDetail', {
+        area: format.m2(check.assessedAreaM2),
+      }),
+    },
     check.seniorClaimsKrw === null && {
       tone: 'caution',
       title: t('jeonse.finding.priceOnly'),
@@ -56,7 +64,7 @@ export const useCheckWords = check => {
   const side = ['over', 'at', 'under'][Math.sign(spareKrw) + 1];
   return {
     home: [
-      check.buildingName || check.address,
+      check.buildingName || check.address.split(' ').slice(-2).join(' '),
       check.unit && unitName(check.unit),
     ]
       .filter(Boolean)

@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -17,7 +18,11 @@ const MAX_SEARCH_LENGTH = 200;
 const AddressField = ({ startAddress, startText = '' }) => {
   const { t } = useTranslation();
   const { error, setValue } = useFormField('addressKey');
-  const [text, setText] = useState(startText);
+  const { submitCount } = useFormikContext();
+  const [{ text, typedAtSubmit }, setTyped] = useState({
+    text: startText,
+    typedAtSubmit: 0,
+  });
   const [chosen, setChosen] = useState(startAddress);
   const [reopened, setReopened] = useState(false);
   const reveal = useReveal();
@@ -31,6 +36,7 @@ const AddressField = ({ startAddress, startText = '' }) => {
   const reopen = () => {
     setChosen(undefined);
     setValue('');
+    setTyped({ text, typedAtSubmit: submitCount });
     setReopened(true);
   };
 
@@ -54,7 +60,9 @@ const AddressField = ({ startAddress, startText = '' }) => {
             maxLength={MAX_SEARCH_LENGTH}
             autoFocus={reopened}
             value={text}
-            onChangeText={setText}
+            onChangeText={next =>
+              setTyped({ text: next, typedAtSubmit: submitCount })
+            }
           />
         )}
       </Field>
@@ -64,7 +72,11 @@ const AddressField = ({ startAddress, startText = '' }) => {
           // The matches would otherwise open behind the keyboard.
           onLayout={() => Keyboard.isVisible() && reveal(frame.current)}
         >
-          <AddressMatches text={text.trim()} onPick={pick} />
+          <AddressMatches
+            text={text.trim()}
+            refused={submitCount > typedAtSubmit}
+            onPick={pick}
+          />
         </View>
       )}
     </View>

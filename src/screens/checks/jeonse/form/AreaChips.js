@@ -5,6 +5,12 @@ import { fetchAssessedAreas } from '../../../../services/jeonseChecks';
 
 const MOST_THAT_WRAP = 9;
 
+// A large complex has dozens of areas, so what is typed narrows them.
+const narrowed = (areas, typedM2) => {
+  const near = areas.filter(area => Math.abs(area - typedM2) <= 1);
+  return areas.length > MOST_THAT_WRAP && near.length > 0 ? near : areas;
+};
+
 // A shortcut only: while the areas are not here, one can still be typed.
 const AreaChips = ({ addressKey }) => {
   const { t } = useTranslation();
@@ -14,7 +20,7 @@ const AreaChips = ({ addressKey }) => {
     call => fetchAssessedAreas(addressKey, call),
     { meta: { persist: false } },
   );
-  const areas = data?.items ?? [];
+  const areas = narrowed(data?.items ?? [], value);
   return (
     areas.length > 0 && (
       <ChoiceChips

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { jeonseCheckForm } from '../../../../../domain/jeonseForm';
+import {
+  answersKept,
+  isSameHome,
+  jeonseCheckForm,
+} from '../../../../../domain/jeonseForm';
 import {
   AppText,
   AreaField,
@@ -18,9 +22,6 @@ import AddressField from './AddressField';
 import AreaChips from './AreaChips';
 import NoPriceCard from './NoPriceCard';
 
-const isSameHome = (one, other) =>
-  one.addressKey === other?.addressKey && one.areaM2 === other.areaM2;
-
 const CheckForm = ({ prefill, previous, onResult }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,8 +32,7 @@ const CheckForm = ({ prefill, previous, onResult }) => {
   const check = async inputs => {
     setUnpriced(null);
     try {
-      // The unit and the register's answers hold for as long as the home does.
-      const kept = isSameHome(inputs, previous) && previous;
+      const kept = answersKept(previous, inputs);
       onResult(await previewJeonseCheck({ ...kept, ...inputs }));
     } catch (error) {
       if (error.code !== 'no_assessed_price') {

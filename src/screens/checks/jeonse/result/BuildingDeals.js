@@ -32,18 +32,22 @@ const BuildingDeals = ({ result: { recentSales, recentJeonse } }) => {
       title={t('jeonse.deals.title')}
       caption={t('jeonse.deals.period', { months: RECENT_MONTHS })}
     >
-      <Card>
-        <DealList kind="sale" deals={recentSales} />
-        <DealList kind="jeonse" deals={recentJeonse} />
-        {Boolean(complexId) && (
+      {complexId ? (
+        <Card>
+          <DealList kind="sale" deals={recentSales} />
+          <DealList kind="jeonse" deals={recentJeonse} />
           <Button
             compact
             variant="secondary"
             title={t('jeonse.deals.all')}
             onPress={() => navigation.navigate('Complex', { complexId })}
           />
-        )}
-      </Card>
+        </Card>
+      ) : (
+        <Card>
+          <AppText color="soft">{t('jeonse.deals.noneAtAll')}</AppText>
+        </Card>
+      )}
     </Section>
   );
 };

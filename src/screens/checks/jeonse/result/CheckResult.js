@@ -37,7 +37,9 @@ const CheckResult = ({ result, setResult, onEdit }) => {
     <Body ref={scroller}>
       <MenuRow
         title={home}
-        caption={`${result.address}\n${terms}`}
+        caption={[result.address, terms, result.id && checkedOn]
+          .filter(Boolean)
+          .join('\n')}
         trailingIcon="create-outline"
         accessibilityHint={t('jeonse.result.edit')}
         onPress={onEdit}

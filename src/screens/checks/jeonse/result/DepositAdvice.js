@@ -38,7 +38,11 @@ const AfterCut = ({ coverPct, limitKrw, ratio, risk, guarantee }) => {
 
 const DepositAdvice = ({ result }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const { largestDeposits } = useFigures(result);
+  const lowSale =
+    result.saleAtOrBelowDeposit ??
+    result.recentSales.find(sale => sale.sameSize);
   return (
     <Section
       icon="chatbubbles-outline"
@@ -51,6 +55,13 @@ const DepositAdvice = ({ result }) => {
         <FigureTiles figures={largestDeposits} />
       ) : (
         <Note tone="danger">{t('jeonse.advice.none')}</Note>
+      )}
+      {lowSale?.priceKrw <= result.maxGuaranteedDepositKrw && (
+        <Note tone="caution">
+          {t('jeonse.advice.underSale', {
+            price: format.exactWon(lowSale.priceKrw),
+          })}
+        </Note>
       )}
       {result.afterCut && <AfterCut {...result.afterCut} />}
     </Section>

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEFECTS } from '../../../../../domain/jeonse';
-import { jeonseCheckForm } from '../../../../../domain/jeonseForm';
+import {
+  jeonseCheckForm,
+  REGISTER_QUESTIONS,
+} from '../../../../../domain/jeonseForm';
 import {
   AppText,
   Body,
@@ -15,12 +18,15 @@ import {
 } from '../../../../components';
 import { askToDiscard, useForm } from '../../../../hooks';
 
-const RegisterSheet = ({ questions, result, onApply, onClose }) => {
+const answersIn = (source, blank) =>
+  Object.fromEntries(
+    REGISTER_QUESTIONS.map(name => [name, source[name] ?? blank]),
+  );
+
+const RegisterSheet = ({ result, onApply, onClose }) => {
   const { t } = useTranslation();
-  const answersIn = (source, blank) =>
-    Object.fromEntries(questions.map(name => [name, source[name] ?? blank]));
   const form = useForm({
-    schema: jeonseCheckForm.pick(questions),
+    schema: jeonseCheckForm.pick(REGISTER_QUESTIONS),
     initialValues: answersIn(result, ''),
     onSubmit: answers => onApply(answersIn(answers, null)),
   });

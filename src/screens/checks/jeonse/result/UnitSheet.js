@@ -6,6 +6,7 @@ import {
   EmptyState,
   LoadingState,
   MenuRow,
+  Note,
   PagedList,
   SearchBox,
   Sheet,
@@ -64,12 +65,13 @@ const UnitSheet = ({ result, onApply, onClose }) => {
 
   return (
     <Sheet visible title={t('jeonse.unit.title')} onClose={onClose}>
+      <Note style={styles.above}>{t('jeonse.noPrice.reason.notHousing')}</Note>
       {query.items.length > MOST_WITHOUT_SEARCH && (
         <SearchBox
           label={t('jeonse.unit.search')}
           value={typed}
           onChangeText={setTyped}
-          style={styles.search}
+          style={styles.above}
         />
       )}
       {applying ? (
@@ -89,13 +91,7 @@ const UnitSheet = ({ result, onApply, onClose }) => {
               />
             )
           }
-          empty={
-            <EmptyState
-              compact
-              title={t('jeonse.unit.none')}
-              message={t('jeonse.noPrice.reason.notHousing')}
-            />
-          }
+          empty={<EmptyState compact title={t('jeonse.unit.none')} />}
         />
       )}
     </Sheet>
@@ -103,7 +99,7 @@ const UnitSheet = ({ result, onApply, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.gutter, marginTop: space.sm },
+  above: { marginHorizontal: space.gutter, marginTop: space.sm },
 });
 
 export default UnitSheet;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ratioText } from '../../../../../domain/jeonse';
 import { AppText, Card, Icon, Note, Row } from '../../../../components';
 import { radius, space, TONES, useColors } from '../../../../constants/theme';
+import { useFormat } from '../../../../hooks';
 import { useCheckWords } from '../useCheckWords';
 import RatioGauge from './RatioGauge';
 
@@ -31,6 +32,7 @@ const Headline = ({ tone, title, detail, children }) => {
 // A grave finding is set as large as the level, and next to it.
 const VerdictCard = ({ result }) => {
   const { t } = useTranslation();
+  const { exactWon } = useFormat();
   const { level, margin, findings } = useCheckWords(result);
   const isGrave = finding => finding.tone === 'danger';
   return (
@@ -47,6 +49,13 @@ const VerdictCard = ({ result }) => {
         <Headline key={finding.title} {...finding} />
       ))}
       <RatioGauge ratio={result.ratio} />
+      <AppText variant="caption" color="soft" align="center">
+        {t('jeonse.result.source', {
+          year: result.assessedYear,
+          assessed: exactWon(result.assessedKrw),
+          limit: exactWon(result.limitKrw),
+        })}
+      </AppText>
       {findings
         .filter(finding => !isGrave(finding))
         .map(({ tone, title, detail }) => (

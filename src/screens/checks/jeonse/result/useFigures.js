@@ -4,16 +4,13 @@ import { useFormat } from '../../../../hooks';
 // A result's amounts as { label, value, caption? }, for the page and the share.
 export const useFigures = result => {
   const { t } = useTranslation();
-  const { exactWon, m2 } = useFormat();
+  const { exactWon } = useFormat();
   const { standard, seniorClaimsKrw } = result;
-  const area = m2(result.assessedAreaM2);
   return {
     workings: [
       {
         label: t('jeonse.sum.assessed', { year: result.assessedYear }),
         value: exactWon(result.assessedKrw),
-        caption:
-          area !== m2(result.areaM2) && t('jeonse.sum.nearArea', { area }),
       },
       {
         label: t('jeonse.sum.homeValue', { pct: standard.priceFactorPct }),
