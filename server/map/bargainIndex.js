@@ -1,6 +1,7 @@
 import { wholePctUnder } from '../../domain/discount.js';
 import { presentListingSummary } from '../figures/listingQuery.js';
 import { toX, toY } from './grid.js';
+import { packed } from './packedJson.js';
 import {
   addEntry,
   createNode,
@@ -9,23 +10,13 @@ import {
   summarise,
 } from './quadtree.js';
 
-// A row is kept as its UTF-8 bytes, one to a character. That is half the memory
-// of a string with Hangul in it, and it is sent by plain copying.
-const packed = listing =>
-  Buffer.from(JSON.stringify(listing)).toString('latin1');
-
-export const listBody = ({ items, next }) =>
-  Buffer.from(
-    `{"items":[${items.map(entry => entry.json)}],"next":${JSON.stringify(next)}}`,
-    'latin1',
-  );
-
 // A listing has an entry for each ranking in which it is a bargain.
 const entriesOf = row => {
   const listing = presentListingSummary(row);
   const { bargain, discountPct, estimate } = listing;
   const backed = estimate?.verdict === 'below';
   const json = packed(listing);
+  const nameJson = packed(row.complexName);
   const entry = (ranking, pct, tally) => ({
     x: toX(row.lng),
     y: toY(row.lat),
@@ -40,7 +31,7 @@ const entriesOf = row => {
     id: row.id,
     backed,
     complexId: row.complexId,
-    complexName: row.complexName,
+    nameJson,
     updatedAt: row.updatedAt,
     type: row.type,
     ranking,

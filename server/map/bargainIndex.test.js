@@ -4,12 +4,15 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createBargainIndex } from './bargainIndex.js';
 import { entryFilter } from './entryFilter.js';
-import { EAST_STEP, toLat, toLng, toX, toY } from './grid.js';
-import { pinsIn } from './pins.js';
+import { EAST_STEP, toX, toY } from './grid.js';
+import { pinsBody } from './pins.js';
 import { bestEntries, nearestEntries } from './rankedEntries.js';
 
 const M = 1_000_000;
 const PIN = { pinWidth: 76, pinHeight: 46 };
+const toLng = x => (x - toX(0)) / M;
+const toLat = y => (y - toY(0)) / M;
+const pinsIn = (tree, search) => JSON.parse(pinsBody(tree, search));
 const whole = (min, max) => fc.noBias(fc.integer({ min, max }));
 const sometimes = value => fc.oneof(fc.constant(), fc.constant(), value);
 
@@ -35,6 +38,8 @@ const listing = fc
     ...row,
     lng: toLng(row.x),
     lat: toLat(row.y),
+    complexId: 1,
+    complexName: '한빛 "마을"',
     comparableCount: 3,
     comparableSumKrw: 1500 * M,
     estimate: JSON.stringify({
@@ -163,7 +168,10 @@ test('pins count the bargains in view and lead with the best', () => {
       const here = expected.filter(
         row => row.lat === pin.lat && row.lng === pin.lng,
       );
-      assert.deepEqual([pin.id, pin.count], [here[0].id, here.length]);
+      assert.deepEqual(
+        [pin.id, pin.count, pin.complexName],
+        [here[0].id, here.length, here[0].complexName],
+      );
     }
   });
   assert.ok(capped > 0);

@@ -2,6 +2,9 @@
 // the world's south-west corner.
 
 const PER_DEGREE = 1e6;
+const THREE_DIGITS = Array.from({ length: 1000 }, (_, number) =>
+  String(number).padStart(3, '0'),
+);
 
 export const WORLD_SIZE = 2 ** 29;
 
@@ -10,8 +13,14 @@ export const EAST_STEP = 0.8;
 
 export const toX = lng => Math.round((lng + 180) * PER_DEGREE);
 export const toY = lat => Math.round((lat + 90) * PER_DEGREE);
-export const toLng = x => (x - 180 * PER_DEGREE) / PER_DEGREE;
-export const toLat = y => (y - 90 * PER_DEGREE) / PER_DEGREE;
+
+const degreesText = millionths =>
+  millionths < 0
+    ? `-${degreesText(-millionths)}`
+    : `${Math.floor(millionths / PER_DEGREE)}.${THREE_DIGITS[Math.floor(millionths / 1000) % 1000]}${THREE_DIGITS[millionths % 1000]}`;
+
+export const lngText = x => degreesText(x - 180 * PER_DEGREE);
+export const latText = y => degreesText(y - 90 * PER_DEGREE);
 
 export const holds = (box, { x, y }) =>
   x >= box.west && x <= box.east && y >= box.south && y <= box.north;

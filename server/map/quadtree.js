@@ -3,10 +3,12 @@
 // Adding and removing are cheap: they only mark a path for `summarise`.
 import { extend, WORLD_SIZE } from './grid.js';
 
-const LEAF_SIZE = 32;
+const LEAF_SIZE = 16;
 
 // `key` is `pct` as a small integer, which V8 compares without a memory fetch.
 export const byRank = (a, b) => b.key - a.key || b.pct - a.pct || a.id - b.id;
+
+export const byBestEntry = (a, b) => b.key - a.key || byRank(a.best, b.best);
 
 export const rankOf = (pct, id) => ({ key: Math.round(pct * 1e6), pct, id });
 

@@ -1,8 +1,6 @@
 import TinyQueue from 'tinyqueue';
 import { EAST_STEP, holds, overlaps } from './grid.js';
-import { byRank } from './quadtree.js';
-
-const byBestEntry = (a, b) => b.key - a.key || byRank(a.best, b.best);
+import { byBestEntry, byRank } from './quadtree.js';
 
 // The best `limit` entries in a box, after the rank `after` if there is one.
 // The queue holds nodes, and leaves read up to `at`, by the best left in each.

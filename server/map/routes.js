@@ -1,12 +1,12 @@
 import { PROPERTY_TYPES } from '../../domain/fields.js';
 import { pageOf, pageQuery, readCursor } from '../http/paging.js';
 import { fields, oneOf } from '../http/schemas.js';
-import { listBody } from './bargainIndex.js';
 import { bbox, readBbox } from './bbox.js';
 import { entryFilter } from './entryFilter.js';
 import { followListings } from './followListings.js';
 import { toX, toY } from './grid.js';
-import { pinsIn } from './pins.js';
+import { listBody } from './packedJson.js';
+import { pinsBody } from './pins.js';
 import { rankOf } from './quadtree.js';
 import { bestEntries, nearestEntries } from './rankedEntries.js';
 
@@ -34,10 +34,11 @@ const readBox = text => {
   };
 };
 
-const sendList = (reply, page) => {
-  reply.type('application/json; charset=utf-8');
-  return listBody(page);
-};
+const rowsBody = ({ items, next }) =>
+  listBody(
+    items.map(entry => entry.json),
+    { next },
+  );
 
 export default async app => {
   const currentIndex = followListings(app);
@@ -54,11 +55,9 @@ export default async app => {
       },
       async (request, reply) => {
         const { rank, type } = request.query;
-        return answer(
-          (await currentIndex()).tree(rank, type),
-          request.query,
-          reply,
-        );
+        const tree = (await currentIndex()).tree(rank, type);
+        reply.type('application/json; charset=utf-8');
+        return answer(tree, request.query);
       },
     );
 
@@ -69,7 +68,7 @@ export default async app => {
       query: { bbox, ...pageQuery },
       required: ['bbox'],
     },
-    (tree, query, reply) => {
+    (tree, query) => {
       const cursor = readCursor(query.cursor, ['number', 'integer']);
       const entries = bestEntries(tree, {
         box: readBox(query.bbox),
@@ -77,8 +76,7 @@ export default async app => {
         after: cursor && rankOf(...cursor),
         limit: query.limit + 1,
       });
-      return sendList(
-        reply,
+      return rowsBody(
         pageOf(entries, query.limit, entry => [entry.pct, entry.id]),
       );
     },
@@ -91,13 +89,13 @@ export default async app => {
       query: {
         bbox,
         width: { ...between('integer', 1, 10_000), default: 390 },
-        pinWidth: { ...between('integer', 40, 200), default: 76 },
-        pinHeight: { ...between('integer', 40, 200), default: 46 },
+        pinWidth: { ...between('integer', 40, 200), default: 88 },
+        pinHeight: { ...between('integer', 40, 200), default: 54 },
       },
       required: ['bbox'],
     },
     (tree, query) =>
-      pinsIn(tree, {
+      pinsBody(tree, {
         box: readBox(query.bbox),
         filter: entryFilter(query),
         width: query.width,
@@ -117,14 +115,14 @@ export default async app => {
       },
       required: ['lat', 'lng'],
     },
-    (tree, query, reply) => {
+    (tree, query) => {
       const items = nearestEntries(tree, {
         x: toX(query.lng),
         y: toY(query.lat),
         filter: entryFilter(query),
         limit: query.limit,
       });
-      return sendList(reply, { items, next: null });
+      return rowsBody({ items, next: null });
     },
   );
 };

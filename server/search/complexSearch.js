@@ -60,8 +60,14 @@ async function* readComplexes(db) {
   }
 }
 
+// One index for each server, however many routes search it.
+const searches = new WeakMap();
+
 export const complexSearch = app => {
-  const search = placeSearch(app, ['complexes'], readComplexes);
+  if (!searches.has(app.versions)) {
+    searches.set(app.versions, placeSearch(app, ['complexes'], readComplexes));
+  }
+  const search = searches.get(app.versions);
 
   const find = async (text, type, limit) => {
     const ids = (await search(text, limit)).map(hit => hit.id);
