@@ -66,7 +66,9 @@ export const purchaseCost = (purchase, rates) => {
     ),
     estimates: LINES.filter(name => lines[name]?.estimate),
     thresholds: nearbyThresholds(purchase, rates),
+    // The daily discount rate must not make the legal tables look fresh.
     tablesDate: Object.keys(COST_TABLES)
+      .filter(name => name !== 'bondDiscount')
       .map(name => rates.dates[name])
       .sort()
       .pop(),

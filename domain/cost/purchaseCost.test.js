@@ -76,6 +76,11 @@ test('the cash at the loan limit pays the costs of that loan, not of the one ask
   expect(cost({ regulated: true, loanKrw: 200e6 }).cashAtLoanLimit).toBeNull();
 });
 
+test("a new discount rate does not move the tables' date", () => {
+  const dates = { ...rates.dates, bondDiscount: '2026-10-30' };
+  expect(purchaseCost(FLAT, { ...rates, dates }).tablesDate).toBe('2026-10-01');
+});
+
 test('reliefs do not stack, and over 85 m² a fifth returns as rural tax', () => {
   expect(
     cost({ priceKrw: 750e6, areaM2: 101, firstTime: true, childbirth: true }),
