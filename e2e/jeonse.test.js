@@ -128,7 +128,10 @@ test("a wrong area offers the building's own, and a unit can be chosen", async t
   await checkAccessibility(page);
   await button(page, /^202호/).click();
   await headline(page, 'Safe').waitFor();
-  await text(page, '햇살빌라 202호').waitFor();
+  await button(page, /^B01호/).waitFor({ state: 'detached' });
+  const panes = await tab(page, 'Jeonse risk').boundingBox();
+  const home = await text(page, '햇살빌라 202호').boundingBox();
+  assert.ok(home.y > panes.y, 'The new verdict is in view');
 });
 
 test('a refusal stands beside a safe level, and a title fault is danger', async t => {

@@ -107,6 +107,8 @@ test("Seoul's assessed prices", needsRealData, async t => {
       const address = `${regionName} ${lot}`;
       for (const query of [
         `${address}번지`.replaceAll(' ', '').replace('특별', ''),
+        `${regionName} ${lot.replace(/-(\d+)/, '번지 $1호')}`,
+        `소재지: ${address}외 1필지 ${name} 제3층 제302호`,
         roadAddress.replaceAll(' ', ''),
         `${roadAddress}, 201호 (${regionName.split(' ').at(-1)}, ${name})`,
       ]) {

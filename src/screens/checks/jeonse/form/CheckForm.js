@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   answersKept,
   isSameHome,
@@ -22,9 +22,13 @@ import AddressField from './AddressField';
 import AreaChips from './AreaChips';
 import NoPriceCard from './NoPriceCard';
 
+// On a shorter phone the introduction would push the button out of view.
+const HEIGHT_FOR_INTRO = 700;
+
 const CheckForm = ({ prefill, previous, onResult }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const user = useUser();
   const [unpriced, setUnpriced] = useState(null);
   const start = previous ?? prefill;
@@ -56,12 +60,14 @@ const CheckForm = ({ prefill, previous, onResult }) => {
   return (
     <Form form={form}>
       <Body>
-        <View>
-          <AppText role="heading" aria-level={2} variant="title">
-            {t('jeonse.form.heading')}
-          </AppText>
-          <AppText color="soft">{t('jeonse.form.lead')}</AppText>
-        </View>
+        {height >= HEIGHT_FOR_INTRO && (
+          <View>
+            <AppText role="heading" aria-level={2} variant="title">
+              {t('jeonse.form.heading')}
+            </AppText>
+            <AppText color="soft">{t('jeonse.form.lead')}</AppText>
+          </View>
+        )}
         <AddressField startAddress={previous} startText={prefill?.query} />
         <View>
           <AreaField name="areaM2" label={t('jeonse.form.area')} />

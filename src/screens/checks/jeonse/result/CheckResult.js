@@ -15,8 +15,7 @@ import Workings from './Workings';
 
 const BEFORE_SIGNING = ['register', 'owner', 'taxes', 'clause', 'moveIn'];
 
-const sameInputs = (one, other) =>
-  JSON.stringify(inputsOf(one)) === JSON.stringify(inputsOf(other));
+const inputsKey = check => JSON.stringify(inputsOf(check));
 
 const CheckResult = ({ result, setResult, onEdit }) => {
   const { t } = useTranslation();
@@ -26,7 +25,9 @@ const CheckResult = ({ result, setResult, onEdit }) => {
 
   // A slow answer is dropped if the inputs have changed since it was asked for.
   const replaceWith = next =>
-    setResult(current => (sameInputs(current, result) ? next : current));
+    setResult(current =>
+      inputsKey(current) === inputsKey(result) ? next : current,
+    );
 
   const refine = async changes => {
     replaceWith(await previewJeonseCheck({ ...result, ...changes }));
@@ -45,7 +46,8 @@ const CheckResult = ({ result, setResult, onEdit }) => {
         onPress={onEdit}
       />
       <VerdictCard result={result} />
-      <Refinements result={result} refine={refine} />
+      {/* Made anew, or a closing sheet would hand focus back and scroll the verdict away. */}
+      <Refinements key={inputsKey(result)} result={result} refine={refine} />
       <ResultActions result={result} onSaved={replaceWith} onEdit={onEdit} />
       <DepositAdvice result={result} />
       <Workings result={result} />
