@@ -10,8 +10,9 @@ import {
   tallyOf,
   wholePctUnder,
 } from '../discount.js';
+import { groupBy } from '../groupBy.js';
 import { addEvidence, noEvidence } from './evidence.js';
-import { fitProvince, provincesOf } from './market.js';
+import { fitProvince, marketOf, provincesOf } from './market.js';
 import { meanOf, medianOf } from './statistics.js';
 import { pricerFor } from './todaysPrice.js';
 
@@ -45,7 +46,7 @@ export const predictMonth = (complexes, cutOff) => {
       .filter(({ tally }) => tally.count >= MIN_COMPARABLES);
   };
 
-  return provincesOf(complexes).flatMap(districts =>
+  return provincesOf(groupBy(complexes, marketOf)).flatMap(districts =>
     fitProvince(districts.map(evidenceOf)).flatMap((model, index) =>
       districts[index].complexes.flatMap(complex => predict(complex, model)),
     ),

@@ -8,11 +8,14 @@ import {
   isOrdinary,
   observe,
 } from './observations.js';
+import { agreement, meanOf } from './statistics.js';
 import { eachLevelTerm, TERM_COUNT, traitsOf } from './terms.js';
 
 const EARLIER_SALES = 8;
 // A larger jump in log price is a slip or a special deal, and not the market.
-const LARGEST_CHANGE = 0.4;
+const LARGEST_CHANGE = 0.5;
+// A change of this size counts half. It grows with the time between the sales.
+const DOUBTFUL_CHANGE = { atOnce: 0.15, perMonth: 0.03 };
 
 const zeros = () => new Float64Array(TERM_COUNT);
 
@@ -40,8 +43,11 @@ const compare = (sale, earlier, traits) => {
   };
   add(sale, 1);
   earlier.forEach(other => add(other, -1 / earlier.length));
+  const months = sale.month - meanOf(earlier, other => other.month);
+  const doubtful = DOUBTFUL_CHANGE.atOnce + DOUBTFUL_CHANGE.perMonth * months;
   // The mean of more sales is less noisy.
-  return { terms, change, weight: earlier.length / (earlier.length + 1) };
+  const precision = earlier.length / (earlier.length + 1);
+  return { terms, change, weight: precision * agreement(change, doubtful) };
 };
 
 const record = (evidence, { terms, change, weight }) => {

@@ -35,14 +35,14 @@ const stiffness = ({ index, traits, floorSales }) => {
 };
 
 const PROVINCE = stiffness({
-  index: { sales: 20, momentum: 0.85 },
-  traits: { sales: 300, momentum: 0.95 },
+  index: { sales: 30, momentum: 0.85 },
+  traits: { sales: 100, momentum: 0.85 },
   floorSales: 2,
 });
 const DISTRICT = stiffness({
-  index: { sales: 400, momentum: 0.85 },
-  traits: { sales: 3000, momentum: 0.9 },
-  floorSales: 60,
+  index: { sales: 1000, momentum: 0.7 },
+  traits: { sales: 1000, momentum: 0.85 },
+  floorSales: 300,
 });
 
 // Read from the region's name, since deal files carry no codes. A district is
@@ -55,14 +55,11 @@ export const marketOf = ({ type, regionName }) => {
 
 export const provinceOf = market => market.split(' ', 2).join(' ');
 
-// Complexes as [[{market, complexes}, ...], ...]: the districts that are fitted
-// together, for each property type and province.
-export const provincesOf = complexes =>
+// A map of each market's complexes as [[{market, complexes}, ...], ...]: the
+// districts that are fitted together, for each property type and province.
+export const provincesOf = markets =>
   groupsOf(
-    groupsOf(complexes, marketOf).map(members => ({
-      market: marketOf(members[0]),
-      complexes: members,
-    })),
+    Array.from(markets, ([market, complexes]) => ({ market, complexes })),
     ({ market }) => provinceOf(market),
   );
 

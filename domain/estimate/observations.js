@@ -5,11 +5,11 @@ import { floorTerm, monthOf } from './terms.js';
 // Direct deals are often between relatives, at a price that no stranger gets.
 const DIRECT_TRUST = 0.15;
 // This many sales in one complex on one day are taken for a single block deal.
-const BULK_SALES = 4;
+const BULK_SALES = 5;
 const BULK_TRUST = 0.5;
 
-// Within a complex, 1% more area costs about 0.7% more.
-export const AREA_ELASTICITY = 0.7;
+// Within a complex, 1% more area costs about 0.5% more.
+export const AREA_ELASTICITY = 0.5;
 
 // The order is total, so that results never depend on the order of loading.
 const oldestFirst = (a, b) =>

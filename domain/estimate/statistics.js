@@ -1,3 +1,5 @@
+import { groupBy } from '../groupBy.js';
+
 export const sumOf = (items, valueOf) =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
 
@@ -13,14 +15,7 @@ export const medianOf = (items, valueOf, weightOf = () => 1) => {
   );
 };
 
-export const groupsOf = (items, keyOf) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return [...groups.values()];
-};
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
+// Full weight to a value that agrees, half at a gap of `reach`, then ever less.
+export const agreement = (gap, reach) => 1 / (1 + (gap / reach) ** 2);

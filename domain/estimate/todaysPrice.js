@@ -14,32 +14,29 @@ import {
   isOrdinary,
   observe,
 } from './observations.js';
-import { meanOf, medianOf, sumOf } from './statistics.js';
+import { agreement, meanOf, medianOf, sumOf } from './statistics.js';
 import { floorTerm, levelAt, monthOf, traitsOf } from './terms.js';
 
 const OLDEST_MARKET_MONTHS = 6;
 const LONGEST_FORECAST_MONTHS = 1.5;
 
-const OWN_TREND = { months: 3, stiffness: 1.7, reach: 0.1 };
+const OWN_TREND = { months: 4, stiffness: 2, reach: 0.1 };
 const WEIGHT = {
-  months: 7,
+  months: 9,
   marketMove: 0.1,
-  areaCm2: 15_000,
-  otherLayout: 0.3,
-  reach: 0.07,
+  areaCm2: 10_000,
+  otherLayout: 0.5,
+  reach: 0.1,
 };
-const OUTLIER = 0.25;
+const OUTLIER = 0.2;
 const SETTLING_ROUNDS = 3;
 const RANGE = {
   scale: 1.25,
   marketSales: 2,
-  monthlyDrift: 0.02,
-  moveDoubt: 0.35,
+  monthlyDrift: 0.015,
+  moveDoubt: 0.2,
   widest: 0.25,
 };
-
-// Full weight to a value that agrees, half at a gap of `reach`, then ever less.
-const agreement = (gap, reach) => 1 / (1 + (gap / reach) ** 2);
 
 // How far the complex, in all its sizes, has lately run ahead of its market.
 // Gives that lead for any month.
@@ -86,11 +83,14 @@ const valueOf = quote => quote.value;
 const trustOf = quote => quote.trust;
 const weightOf = quote => quote.weight;
 
-// Outliers are judged with no regard to age, so that one odd sale cannot set the
-// price by being the latest.
-const centreOf = quotes => {
-  const middle = medianOf(quotes, valueOf, trustOf);
-  const kept = quotes.filter(({ value }) => Math.abs(value - middle) < OUTLIER);
+// Outliers are judged against the ordinary sales, whatever their age, so that odd
+// sales cannot set the price by being the latest or the most.
+const withoutOutliers = quotes => {
+  const middle = medianOf(quotes.filter(isOrdinary), valueOf);
+  return quotes.filter(({ value }) => Math.abs(value - middle) < OUTLIER);
+};
+
+const centreOf = kept => {
   const settle = centre =>
     meanOf(
       kept,
@@ -134,7 +134,11 @@ const roundingFor = averageKrw => {
 };
 
 const priceFrom = (quotes, model) => {
-  const centre = centreOf(quotes);
+  const kept = withoutOutliers(quotes);
+  if (kept.filter(isOrdinary).length <= quotes.filter(isOrdinary).length / 2) {
+    return null;
+  }
+  const centre = centreOf(kept);
   const margin = marginOf(quotes, centre, model);
   const averageKrw = averageOf(tallyOf(quotes));
   const round = roundingFor(averageKrw);

@@ -4,18 +4,40 @@ import { comparablePeriod } from '../../domain/discount.js';
 import { addEvidence, noEvidence } from '../../domain/estimate/evidence.js';
 import {
   fitProvince,
+  marketOf,
   provinceOf,
   provincesOf,
 } from '../../domain/estimate/market.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { slicesOf } from '../db/bulkInsert.js';
 import { salesByComplex } from '../figures/computeFigures.js';
 
+const NAMES_PER_READ = 5000;
 const COMPLEXES_PER_READ = 500;
+
+// Read a page at a time, and kept as ids: the nation's rows would fill the heap.
+const readProvinces = async db => {
+  const markets = new Map();
+  let rows = [{ id: 0 }];
+  while (rows.length) {
+    rows = await db
+      .selectFrom('complexes')
+      .select(['id', 'type', 'regionName'])
+      .where('id', '>', rows.at(-1).id)
+      .orderBy('id')
+      .limit(NAMES_PER_READ)
+      .execute();
+    for (const [market, members] of groupBy(rows, marketOf)) {
+      const ids = members.map(({ id }) => id);
+      markets.set(market, markets.get(market)?.concat(ids) ?? ids);
+    }
+  }
+  return provincesOf(markets);
+};
 
 const readEvidence = async (db, { complexes }, today) => {
   const evidence = noEvidence(today);
-  const ids = complexes.map(complex => complex.id);
-  for (const some of slicesOf(ids, COMPLEXES_PER_READ)) {
+  for (const some of slicesOf(complexes, COMPLEXES_PER_READ)) {
     const sales = await salesByComplex(db, some, comparablePeriod(today));
     sales.forEach(ofComplex => addEvidence(evidence, ofComplex));
   }
@@ -71,7 +93,7 @@ const refreshProvince = async (db, districts, job) => {
     // The count shows that a complex was deleted, or moved to another district.
     const touched =
       row?.complexCount !== district.complexes.length ||
-      district.complexes.some(complex => job.stale.has(complex.id));
+      district.complexes.some(id => job.stale.has(id));
     return !touched || row?.evidenceHash === hashOf(await evidenceOf(district));
   };
 
@@ -101,13 +123,7 @@ export default async ({ db, clock }, complexIds) => {
     .selectFrom('markets')
     .select(['market', 'complexCount', 'evidenceHash', 'staleVersion'])
     .execute();
-  const provinces = provincesOf(
-    await db
-      .selectFrom('complexes')
-      .select(['id', 'type', 'regionName'])
-      .orderBy('id')
-      .execute(),
-  );
+  const provinces = await readProvinces(db);
 
   const present = new Set(provinces.flat().map(({ market }) => market));
   const emptied = stored.filter(({ market }) => !present.has(market));
@@ -134,5 +150,5 @@ export default async ({ db, clock }, complexIds) => {
   if (emptied.length) {
     await forget(db, emptied);
   }
-  return refitted.flatMap(({ complexes }) => complexes.map(({ id }) => id));
+  return refitted.flatMap(({ complexes }) => complexes);
 };
