@@ -1,7 +1,10 @@
 // Writing many rows without holding up users' writes.
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import { from as copyFrom } from 'pg-copy-streams';
 import { isPostgres } from './dialect.js';
@@ -17,15 +20,20 @@ export function* slicesOf(items, size = ROWS_PER_TRANSACTION) {
   }
 }
 
+let lockFreedAt = 0;
+
 // One step of a long job. Given a transaction, it just runs inside it.
 export const shortTransaction = async (db, work) => {
   if (db.isTransaction) {
     return work(db);
   }
-  const result = await db.transaction().execute(work);
   if (!isPostgres(db)) {
-    await sleep(PAUSE_MS);
+    // Preparing this step has often left the lock free for long enough.
+    const isTooSoon = performance.now() - lockFreedAt < PAUSE_MS;
+    await (isTooSoon ? sleep(PAUSE_MS) : nextTurn());
   }
+  const result = await db.transaction().execute(work);
+  lockFreedAt = performance.now();
   return result;
 };
 

@@ -5,9 +5,13 @@ import { BadRow } from './problems.js';
 
 const MAX_TEXT_LENGTH = 200;
 const NOTHING = /^(|[-–—]|null|none|nan|#?n\/?a)$/i;
+const AS_PUBLISHED = /^(?:\d+|\d{1,3}(?:,\d{3})+)$/;
 const GROUPED = /^\d{1,3}([,. '’])\d{3}(\1\d{3})*$/;
 const DECIMAL = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 const YEAR_FIRST = /^(\d{4}) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?)(\D|$)/;
+const YEAR_LAST =
+  /^(\d\d?|[a-z]{3,9})[-./ ]{1,2}(\d\d?|[a-z]{3,9})[-./, ]{1,2}(\d{4})(\D|$)/i;
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const ALREADY_CLEAN = /^(?:[!-~가-힣]+(?: [!-~가-힣]+)*)?$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
@@ -46,8 +50,8 @@ const bareNumber = cell =>
 const numberIn = text => (DECIMAL.test(text) ? Number(text) : NaN);
 
 export const toWhole = cell => {
-  if (/^\d+$/.test(cell)) {
-    return Number(cell);
+  if (AS_PUBLISHED.test(cell)) {
+    return Number(cell.replaceAll(',', ''));
   }
   const text = bareNumber(cell).replace(/[.,]00?$/, '');
   return numberIn(GROUPED.test(text) ? text.replace(/\D/g, '') : text);
@@ -81,17 +85,42 @@ export const decimalCell = (cell, heading, min, max) => {
   return value;
 };
 
-// Only year-first dates are read: 01/02/2024 could be either of two days.
+// Each [year, month, day] that the text could mean.
+const readingsOf = text => {
+  const yearFirst =
+    YEAR_FIRST.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(toWhole(text));
+  if (yearFirst) {
+    return [yearFirst.slice(1, 4)];
+  }
+  const [, first, second, year] = YEAR_LAST.exec(text) ?? [];
+  const monthOf = word =>
+    MONTHS.indexOf(word.slice(0, 3).toLowerCase()) + 1 || word;
+  return year
+    ? [
+        [year, monthOf(first), second],
+        [year, monthOf(second), first],
+      ]
+    : [];
+};
+
 export const dateCell = (cell, heading) => {
   const text = bareNumber(cell);
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     return addDays(SPREADSHEET_DAY_ZERO, Math.floor(text));
   }
-  const [, year, month = '', day = ''] =
-    YEAR_FIRST.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(toWhole(text)) ?? [];
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  if (!isDate(date)) {
-    throw badCell(heading, cell, 'expected a date such as 2026-01-31');
+  const [date, other] = new Set(
+    readingsOf(text)
+      .map(parts => parts.map(part => `${part}`.padStart(2, '0')).join('-'))
+      .filter(isDate),
+  );
+  if (!date || other) {
+    throw badCell(
+      heading,
+      cell,
+      date
+        ? `write ${date} or ${other}, as it could be either`
+        : 'expected a date such as 2026-01-31',
+    );
   }
   return date;
 };

@@ -11,6 +11,7 @@ const REJECTIONS_IN_REPORT = 5;
 
 const loadInOrder = async (store, sources, { type, onProgress }) => {
   const turn = ({ reader }) => READERS.indexOf(reader);
+  const run = {};
   const files = [];
   for (const source of sources.sort((a, b) => turn(a) - turn(b))) {
     const progress = {
@@ -19,7 +20,7 @@ const loadInOrder = async (store, sources, { type, onProgress }) => {
       fileCount: sources.length,
       bytes: source.bytes ?? 0,
     };
-    const result = await loadOne(store, source, {
+    const result = await loadOne({ ...store, run }, source, {
       type,
       onProgress: step => onProgress?.({ ...progress, ...step }),
     });

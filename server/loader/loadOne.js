@@ -9,6 +9,7 @@ import { openTable } from './files/table.js';
 import { Refusal } from './problems.js';
 import { READERS } from './readers.js';
 
+const NO_ROWS = 'The file has no data rows';
 const DISK_FULL = [
   'disk_full',
   'The disk is full, so nothing of this file was loaded. Free some space and load it again',
@@ -17,7 +18,9 @@ const SYSTEM_FAILURES = {
   ENOENT: ['not_found', 'No such file or folder'],
   EACCES: ['unreadable', 'No permission to read it'],
   ENOSPC: DISK_FULL,
+  EDQUOT: DISK_FULL,
   SQLITE_FULL: DISK_FULL,
+  SQLITE_IOERR_SHMSIZE: DISK_FULL,
   53100: DISK_FULL,
 };
 
@@ -141,7 +144,10 @@ export const loadOne = async (store, source, { type, onProgress }) => {
       });
       await reader.publish(trx, job, staged);
     });
-    return report({ ...outcome, warning: staged.warning });
+    return report({
+      ...outcome,
+      warning: table.tally.rows ? staged.warning : NO_ROWS,
+    });
   } catch (problem) {
     const failure = describeFailure(problem);
     try {

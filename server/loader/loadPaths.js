@@ -11,7 +11,12 @@ const refresh = async ({ db, clock }) => {
   if (isPostgres(db)) {
     await sql`analyze "dealRows", complexes`.execute(db);
   }
-  await refreshFigures({ db, clock });
+  await refreshFigures({ db, clock }).catch(cause => {
+    throw new Error(
+      `The data is saved, but its figures could not be updated: ${cause.message}. The server, or the next load, will try again`,
+      { cause },
+    );
+  });
 };
 
 // Loads files, folders and zips, and gives a report on each file:

@@ -50,6 +50,7 @@ test('an older file does not bring a cancelled sale back', async t => {
   assert.equal(await removeLoad(store, newer.loadId), false);
 });
 
+const ELSEWHERE = { 번지: '9', 도로명: '자하문로 9' };
 const LATER = { 계약년월: '202607' };
 
 for (const [title, files, names, dealCount] of [
@@ -92,8 +93,26 @@ for (const [title, files, names, dealCount] of [
   ],
   [
     'namesakes on two lots',
-    [[named('삼환')], [named('삼환', { 번지: '9' })]],
+    [[named('삼환')], [named('삼환', { ...ELSEWHERE, ...LATER })]],
     ['삼환', '삼환'],
+    2,
+  ],
+  [
+    'a new lot with a shared deal',
+    [[named('삼환')], [named('삼환', ELSEWHERE)]],
+    ['삼환'],
+    1,
+  ],
+  [
+    'a new lot on the same road',
+    [[named('삼환')], [named('삼환', { 번지: '9', ...LATER })]],
+    ['삼환'],
+    2,
+  ],
+  [
+    'a numbered estate with a new brand',
+    [[named('산운12단지(주공)')], [named('산운12단지포레', LATER)]],
+    ['산운12단지포레'],
     2,
   ],
 ]) {
@@ -144,6 +163,40 @@ test('listings follow a merged complex, and keep a removed one alive', async t =
   ]);
 });
 
+test('a file stored in several rounds loses and doubles nothing', async t => {
+  const { db, load } = await startLoadStore(t);
+  // Rounds are sized by the file's bytes, so rows this short overflow the first.
+  const rows = Array.from(
+    { length: 40_000 },
+    (_, index) => `서울 중구 가,${1 + (index % 7)},a,9,202605,1,-2,5`,
+  );
+  await load(
+    ['시군구,번지,건물명,전용면적,계약년월,계약일,층,거래금액', ...rows].join(
+      '\n',
+    ),
+  );
+  const count = table => db.selectFrom(table).select(db.fn.countAll().as('n'));
+  assert.deepEqual(await count('sightings').execute(), [{ n: 2 * 7 }]);
+  assert.deepEqual(await count('deals').where('floor', '=', -2).execute(), [
+    { n: rows.length },
+  ]);
+});
+
+test('the extremes of price and floor are stored as they are', async t => {
+  const store = await startLoadStore(t);
+  await store.load(
+    salesCsv([
+      { '거래금액(만원)': '1', 층: '-20' },
+      { 층: '' },
+      { '거래금액(만원)': '10,000,000', 층: '200' },
+    ]),
+  );
+  assert.deepEqual(
+    (await store.all('deals')).map(deal => `${deal.floor} ${deal.priceKrw}`),
+    ['-20 10000', 'null 500000000', '200 100000000000'],
+  );
+});
+
 const OLD_DONG = ['4211010100', '강원도 춘천시 봉의동'];
 const MOVED_DONG = ['2826011900', '인천광역시 서구 오류동'];
 const NEIGHBOURS = ['왕길동', '대곡동', '오류동'];
@@ -157,6 +210,7 @@ const OTHER_FILES = [
       [`2829010${1 + index}00`, `인천광역시 검단구 ${name}`],
     ]),
   ]),
+  'kapt도로명주소,k-아파트명,k-전체세대수\n인천 서구 검단로 1,없는이름,300\n',
   '주소,위도,경도\n인천 서구 오류동 1,37.5,126.6\n',
   '주소,위도,경도\n인천 검단구 오류동 1,37.6,126.6\n',
 ];
@@ -167,7 +221,8 @@ const anySale = fc.record({
     MOVED_DONG[1],
     '인천광역시 검단구 오류동',
   ),
-  번지: fc.constantFrom('1', '1', 'BL-1'),
+  번지: fc.constantFrom('1', '1', '2', 'BL-1'),
+  도로명: fc.constantFrom('검단로 1', '검단로 2'),
   단지명: fc.constantFrom('더샾', '더?', '더샾(주공)', '벽산'),
   계약년월: fc.constantFrom('202604', '202605', '202606'),
   해제사유발생일: fc.constantFrom('-', '20260701'),
@@ -215,6 +270,6 @@ test('the store depends on which files count, not on order, repeats or removals'
         await shownAfter(kept),
       );
     }),
-    { seed: 2026, numRuns: 12 },
+    { seed: 2026, numRuns: Number(process.env.FUZZ_RUNS ?? 12) },
   );
 });

@@ -206,9 +206,12 @@ test('numbers and dates as spreadsheets write them', () => {
     '2026년 1월 5일',
     '2026-01-05 00:00:00.0',
     '46027',
+    '5 Jan 2026',
+    'January 5, 2026',
   ]) {
     assert.equal(dateCell(cell), '2026-01-05', cell);
   }
+  assert.equal(dateCell('3/20/2026'), dateCell('20.03.2026'));
   assert.throws(() => dateCell('01/05/2026'), BadRow);
   assert.throws(() => lotOf('Jan-15', '', ''), BadRow);
 });

@@ -56,6 +56,32 @@ test('a position comes from the lot or the road, and is never guessed', async t 
   );
 });
 
+test('an address that is put in two places has no position until one is removed', async t => {
+  const store = await startLoadStore(t);
+  const place = lat =>
+    store.load(`주소,위도,경도\n서울 종로구 청운동 1-15,${lat},127`);
+  const shownLat = async () => (await store.all('complexes'))[0].lat;
+  await store.load(salesCsv([{}]));
+  const wrong = await place(36.58);
+  await place(37.58);
+  assert.equal(await shownLat(), null);
+  await removeLoad(store, wrong.loadId);
+  assert.equal(await shownLat(), 37.58);
+});
+
+test('a later neighbour contests households that the address alone gave', async t => {
+  const store = await startLoadStore(t);
+  const households = async () =>
+    (await store.all('complexes')).map(each => each.households);
+  await store.load(
+    'kapt도로명주소,k-아파트명,k-전체세대수\n서울 종로구 자하문로 94,가람,300',
+  );
+  await store.load(salesCsv([{}]));
+  assert.deepEqual(await households(), [300]);
+  await store.load(salesCsv([{ 번지: '2', 단지명: '이웃' }]));
+  assert.deepEqual(await households(), [null, null]);
+});
+
 test('building entrances have no header and are in EPSG:5179', async t => {
   const store = await startLoadStore(t);
   const entrance = (number, tail) =>

@@ -25,6 +25,15 @@ export const checkSize = (what, bytes, limit) => {
   }
 };
 
+export const checkCount = (holder, things, count, limit) => {
+  if (count > limit) {
+    throw new Refusal(
+      'too_large',
+      `${holder} holds more than ${limit.toLocaleString('en')} ${things}`,
+    );
+  }
+};
+
 export const damaged = cause =>
   new Refusal('damaged', `The file is damaged (${cause}). Download it again`);
 

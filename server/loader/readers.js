@@ -31,8 +31,9 @@ import { schoolsReader } from './places/schools.js';
 //   totals(db)             counts for the report on the whole store
 //   refusal                in place of the steps: why such a file is not loaded
 //
-// `job` is {db, clock, loadId, removedId, type}. Every stored row counts but those
-// of load `removedId`, which is 0 unless a load is being removed. `stage` returns
+// `job` is {db, clock, loadId, removedId, type, run}. Every stored row counts but
+// those of load `removedId`, which is 0 unless a load is being removed. In `run` a
+// reader can keep things for the next file of the same command. `stage` returns
 // {added, warning} and whatever else `publish` needs.
 export const READERS = [
   housesRefusal,

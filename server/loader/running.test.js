@@ -9,11 +9,13 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { openStore } from '../db/store.js';
 import {
+  BARE_LOAD,
   salesCsv,
   shownData,
   startLoadStore,
   writeDataFile,
 } from '../testing/dataFiles.js';
+import { assessedCsv } from '../testing/seedAssessed.js';
 import { seedListing } from '../testing/seedListings.js';
 import { seedOffice } from '../testing/seedPeople.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -25,7 +27,6 @@ import { loadPaths } from './loadPaths.js';
 import { storeTotals } from './storeTotals.js';
 
 const COMMAND = [path.join(import.meta.dirname, '../cli.js'), 'load'];
-const BARE_LOAD = path.join(import.meta.dirname, '../testing/bareLoad.js');
 
 const manySales = (count, cells) =>
   Array.from({ length: count }, (_, index) => ({
@@ -147,7 +148,7 @@ test('20 kills at random moments leave no file half loaded', async t => {
   const SIZE = 300;
   const store = await startLoadStore(t);
   // Each round cancels the last round's sales and adds as many, in new complexes.
-  const fileOf = round =>
+  const salesOf = round =>
     salesCsv([
       ...manySales(SIZE, {
         시군구: `서울특별시 중구 ${round}동`,
@@ -155,19 +156,33 @@ test('20 kills at random moments leave no file half loaded', async t => {
       }),
       ...manySales(SIZE, { 시군구: `서울특별시 중구 ${round + 1}동` }),
     ]);
-  const afterRound = round =>
-    [(round + 2) * SIZE, (round + 1) * SIZE, (round + 2) * 50].join();
+  const unitsOf = round =>
+    assessedCsv(
+      Array.from({ length: SIZE }, (_, 부번) => ({ 본번: round + 1, 부번 })),
+    );
+  const filesOf = round =>
+    Promise.all(
+      [salesOf, unitsOf].map(each => writeDataFile(store, each(round))),
+    );
+  const afterRound = (round, unitsRound = round) =>
+    [
+      (round + 2) * SIZE,
+      (round + 1) * SIZE,
+      (round + 2) * 50,
+      (unitsRound + 1) * SIZE,
+    ].join();
   // The lock waits out a commit that PostgreSQL is still finishing for the dead.
   const state = () =>
     withLoadLock(store, async db => {
-      const { sales, cancelledSales, complexes } = await storeTotals(db);
-      return [sales, cancelledSales, complexes].join();
+      const { sales, cancelledSales, complexes, assessedUnits } =
+        await storeTotals(db);
+      return [sales, cancelledSales, complexes, assessedUnits].join();
     });
   const startCommand = async round => {
     const { length } = await store.all('loads');
     const child = spawn(
       process.execPath,
-      [BARE_LOAD, await writeDataFile(store, fileOf(round))],
+      [BARE_LOAD, ...(await filesOf(round))],
       {
         env: { ...process.env, ...store.env },
         stdio: 'ignore',
@@ -183,12 +198,11 @@ test('20 kills at random moments leave no file half loaded', async t => {
     return { child, exited };
   };
 
-  await (
-    await startCommand(0)
-  ).exited;
-  const [{ startedAt, finishedAt }] = await store.all('loads');
+  const unharmed = await startCommand(0);
+  await unharmed.exited;
+  const [{ startedAt }, { finishedAt }] = await store.all('loads');
   const loadMs = Date.parse(finishedAt) - Date.parse(startedAt);
-  const moments = fc.sample(fc.noBias(fc.nat(150)), {
+  const moments = fc.sample(fc.noBias(fc.nat(110)), {
     seed: 2026,
     numRuns: 20,
   });
@@ -199,9 +213,13 @@ test('20 kills at random moments leave no file half loaded', async t => {
     child.kill('SIGKILL');
     await exited;
     assert.ok(
-      [afterRound(previous), afterRound(round)].includes(await state()),
+      [
+        afterRound(previous),
+        afterRound(round, previous),
+        afterRound(round),
+      ].includes(await state()),
     );
-    assert.equal((await store.load(fileOf(round))).error, undefined);
+    await loadFiles(store, await filesOf(round));
     assert.equal(await state(), afterRound(round));
   }
   const cutShort = (await store.all('loads')).filter(

@@ -20,12 +20,31 @@ export const createGazetteer = ({ regions, villages, formerRegions }) => {
   );
   const formerNames = groupBy(formerRegions, ({ currentCode }) => currentCode);
 
+  const districtKeys = new Set(
+    regions
+      .filter(({ level }) => level === 'district')
+      .map(({ fullName }) => regionKey(fullName)),
+  );
+
+  // A complex that straddles a border is also filed under the next district, as
+  // in 동작구 봉천동. That can only mean the city's one 봉천동.
+  const acrossBorder = (key, namesakes) => {
+    const [, district, city] = /^((\S+ )\S+구 )\S+ $/.exec(key) ?? [];
+    const inCity = namesakes.filter(
+      each => !each.currentCode && regionKey(each.fullName).startsWith(city),
+    );
+    return districtKeys.has(district) && inCity.length === 1
+      ? inCity[0]
+      : undefined;
+  };
+
   return name => {
     const key = regionKey(name);
     const namesakes = byLastWord.get(lastWord(name)) ?? [];
     const match =
       namesakes.find(each => each.fullName === name) ??
-      namesakes.find(each => regionKey(each.fullName) === key);
+      namesakes.find(each => regionKey(each.fullName) === key) ??
+      acrossBorder(key, namesakes);
     const place = byCode.get(match?.currentCode ?? match?.code);
     const keys = [place ?? [], formerNames.get(place?.code) ?? []]
       .flat()

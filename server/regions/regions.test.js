@@ -79,6 +79,29 @@ test('deals loaded before the codes get them when they come', async t => {
   assert.equal((await store.all('deals')).length, 4);
 });
 
+test('a dong filed under the next district is found, if the city has only one', async t => {
+  const store = await startLoadStore(t);
+  await store.load(
+    dongsText([
+      ['1159010700', '서울특별시 동작구 사당동'],
+      ['1162010100', '서울특별시 관악구 봉천동'],
+      ['1138010900', '서울특별시 은평구 신사동'],
+      ['1168010700', '서울특별시 강남구 신사동'],
+    ]),
+  );
+  await store.load(
+    salesCsv(
+      ['동작구 봉천동', '동작구 신사동', '없는구 봉천동'].map(name => ({
+        시군구: `서울특별시 ${name}`,
+      })),
+    ),
+  );
+  assert.deepEqual(
+    (await store.all('complexes')).map(each => each.dongCode),
+    ['1162010100', null, null],
+  );
+});
+
 test("an office's dongs follow a recoding, and its removal", async t => {
   const store = await startLoadStore(t);
   await store.load(dongsText([['4119010800', '경기도 부천시 중동']]));

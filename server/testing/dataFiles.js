@@ -9,6 +9,8 @@ import { loadFiles } from '../loader/loadFiles.js';
 import { readSettings, realStoreLocation } from '../settings.js';
 import { createTestStore } from './testStore.js';
 
+export const BARE_LOAD = path.join(import.meta.dirname, 'bareLoad.js');
+
 export const SALE = {
   시군구: '서울특별시 종로구 청운동',
   번지: '1-15',
@@ -45,7 +47,8 @@ const littleEndian = (size, ...values) => {
 
 // A zip of {name: contents}. `declared` can misstate each entry's size or checksum.
 export const zipOf = (files, declared = {}) => {
-  let body = Buffer.alloc(0);
+  const body = [];
+  let bodyLength = 0;
   const directory = Object.entries(files).map(([file, contents]) => {
     const [name, plain] = [Buffer.from(file), Buffer.from(contents)];
     const packed = deflateRawSync(plain);
@@ -55,14 +58,11 @@ export const zipOf = (files, declared = {}) => {
       littleEndian(4, checksum, packed.length, bytes),
       littleEndian(2, name.length, 0),
     ];
-    const offset = littleEndian(4, body.length);
-    body = Buffer.concat([
-      body,
-      Buffer.from('PK\x03\x04'),
-      ...fields,
-      name,
-      packed,
-    ]);
+    const offset = littleEndian(4, bodyLength);
+    body.push(
+      Buffer.concat([Buffer.from('PK\x03\x04'), ...fields, name, packed]),
+    );
+    bodyLength += body.at(-1).length;
     return Buffer.concat([
       Buffer.from('PK\x01\x02\x14\0'),
       ...fields,
@@ -72,11 +72,11 @@ export const zipOf = (files, declared = {}) => {
     ]);
   });
   return Buffer.concat([
-    body,
+    ...body,
     ...directory,
     Buffer.from('PK\x05\x06'),
     littleEndian(2, 0, 0, directory.length, directory.length),
-    littleEndian(4, Buffer.concat(directory).length, body.length),
+    littleEndian(4, Buffer.concat(directory).length, bodyLength),
     Buffer.alloc(2),
   ]);
 };

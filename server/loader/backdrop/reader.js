@@ -1,7 +1,7 @@
 import { bumpVersion } from '../../db/versions.js';
 import { cleanText } from '../cells.js';
 import { LIMITS } from '../limits.js';
-import { asDamage, checkSize, Refusal } from '../problems.js';
+import { asDamage, checkCount, checkSize, Refusal } from '../problems.js';
 import { storeRows, sweepRows } from '../storeRows.js';
 import { readFeature } from './features.js';
 
@@ -19,6 +19,11 @@ const creditOf = ({ attribution }, text) =>
     : CREDIT_BY_TRACE.find(([trace]) => trace.test(text))?.[1];
 
 const parse = text => {
+  // Parsed, a list or object takes some thirty times the room of its brackets.
+  const opener = /[[{]/g;
+  for (let count = 1; opener.test(text); count++) {
+    checkCount('The GeoJSON file', 'points', count, LIMITS.geoJsonPoints);
+  }
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -1,4 +1,5 @@
 // A complex's row, from its spellings and what other files say of its addresses.
+import { distance } from 'geokdbush';
 import { lastWord } from '../../regions/regionKey.js';
 import { anyOf } from '../anyOf.js';
 import { groupBy } from '../../../domain/groupBy.js';
@@ -7,6 +8,7 @@ import { areAlike, coreName, nameKey } from './names.js';
 
 // Most trusted first.
 const SOURCES = ['register', 'coordinates', 'entrances', 'seoulFacts'];
+const WIDEST_SITE_KM = 1;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
@@ -38,7 +40,15 @@ const addressesOf = spellings => {
   return [...addresses];
 };
 
+// 서울 종로구 청운동 lies in 서울 종로구, and in 서울.
+const keysAbove = key =>
+  Array.from(key.matchAll(/ /g), ({ index }) => key.slice(0, index + 1));
+
 const attachFacts = async ({ db, removedId }, subjects) => {
+  const places = new Set(
+    subjects.flatMap(({ spellings }) => spellings.map(({ place }) => place)),
+  );
+  const regionKeys = [...places].flatMap(({ keys }) => keys.flatMap(keysAbove));
   const byAddress = groupBy(
     await db
       .selectFrom('addressFacts')
@@ -50,6 +60,7 @@ const attachFacts = async ({ db, removedId }, subjects) => {
           subjects.flatMap(each => each.addresses),
         ),
       )
+      .where(anyOf(db, 'regionKey', regionKeys))
       .where('loadId', '!=', removedId)
       .execute(),
     ({ address }) => address,
@@ -99,10 +110,18 @@ const ownEntry = ({ spellings, facts }) => {
   );
 };
 
-const positionOf = ({ placed, facts }) =>
-  placed
+const contradict = (a, b) =>
+  a.source === b.source &&
+  a.address === b.address &&
+  distance(a.lng, a.lat, b.lng, b.lat) > WIDEST_SITE_KM;
+
+// Where one source puts an address in two places, choosing either is a guess.
+const positionOf = ({ placed, facts }) => {
+  const located = facts.filter(({ lat }) => lat !== null);
+  return placed
     ? { lat: placed.placedLat, lng: placed.placedLng }
-    : facts.find(({ lat }) => lat !== null);
+    : located.find(fact => !located.some(other => contradict(fact, other)));
+};
 
 const describe = (subject, distanceToSchool) => {
   const { spellings } = subject;

@@ -21,11 +21,23 @@ const pairsIn = groups =>
       members.flatMap((a, index) => members.slice(index + 1).map(b => [a, b])),
     );
 
+// A complex rebuilt on its lot is another complex.
+const mayBeOfOneAge = (a, b) =>
+  !a.years.length || !b.years.length || a.years.some(y => b.years.includes(y));
+
 // A new estate is filed under a block number until its lot is registered.
+const gotItsLot = (a, b) => isProvisionalLot(a.lot) !== isProvisionalLot(b.lot);
+
+// A lot that is numbered anew keeps its road address.
+const mayBeOnOneSite = (a, b) =>
+  a.lot === b.lot ||
+  gotItsLot(a, b) ||
+  a.roads.some(road => b.roads.includes(road));
+
 const candidatePairs = groups => [
   ...pairsIn(groupBy(groups, ({ site, lot }) => site + lot)),
   ...pairsIn(groupBy(groups, ({ site, key }) => site + key)).filter(
-    ([a, b]) => isProvisionalLot(a.lot) !== isProvisionalLot(b.lot),
+    ([a, b]) => gotItsLot(a, b) || mayBeOfOneAge(a, b),
   ),
 ];
 
@@ -71,10 +83,6 @@ const sharingADeal = async (job, pairs) => {
   );
 };
 
-// A complex rebuilt on its lot is another complex.
-const mayBeOfOneAge = (a, b) =>
-  !a.years.length || !b.years.length || a.years.some(y => b.years.includes(y));
-
 const unrivalled = pairs => {
   const appearances = groupBy(pairs.flat(), group => group);
   return pairs.filter(pair =>
@@ -99,6 +107,7 @@ const namesakeGroups = spellings =>
         members,
         liveIds: live.map(({ id }) => id),
         years: live.map(({ builtYear }) => builtYear).filter(Boolean),
+        roads: live.map(({ road }) => road).filter(Boolean),
         joinedTo: null,
       };
     },
@@ -120,7 +129,10 @@ export const identifyComplexes = async (job, spellings) => {
     ),
     ...(await sharingADeal(job, apart)),
     ...unrivalled(
-      pairs.filter(([a, b]) => areAlike(a.key, b.key) && mayBeOfOneAge(a, b)),
+      pairs.filter(
+        ([a, b]) =>
+          areAlike(a.key, b.key) && mayBeOfOneAge(a, b) && mayBeOnOneSite(a, b),
+      ),
     ).filter(pair => apart.includes(pair)),
   ];
   for (const pair of joins) {

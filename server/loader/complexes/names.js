@@ -16,12 +16,14 @@ export const coreName = key =>
 // What sets a complex apart from its neighbours: 1단지 and 2단지, 가동 and 나동.
 const ordinals = key => String(key.match(/\d+|임대|[가나다라마바a-z]동/g));
 
+// 산운마을12단지 stays, whichever brand is put after it.
+const numberedEstate = key => /^.+\d단지/.exec(key)?.[0];
+
 // 백현마을2단지(주공) and 백현마을2단지, or 삼성 and 옥수삼성아파트.
 export const areAlike = (a, b) => {
   const [short, long] = [a, b]
     .map(coreName)
     .sort((x, y) => x.length - y.length);
-  return (
-    short.length >= 2 && long.includes(short) && ordinals(a) === ordinals(b)
-  );
+  const stem = numberedEstate(short) ?? short;
+  return stem.length >= 2 && long.includes(stem) && ordinals(a) === ordinals(b);
 };

@@ -1,7 +1,7 @@
 // Works out the complexes and deals that the loads add up to, and stages the
 // difference from what is on show. Loading and removing both come down to this,
 // which is why the order of loads cannot matter.
-import { bulkInsert } from '../../db/bulkInsert.js';
+import { bulkInsert, slicesOf } from '../../db/bulkInsert.js';
 import { createGazetteer } from '../../regions/gazetteer.js';
 import { readRegionTables } from '../../regions/regionTables.js';
 import { anyOf } from '../anyOf.js';
@@ -13,6 +13,7 @@ import { createIdLedger, isListed } from './complexIds.js';
 import { describeComplexes } from './describe.js';
 import { identifyComplexes } from './identify.js';
 import { COMPLEX_COLUMNS } from './publishChange.js';
+import { settledComplexes } from './settled.js';
 
 const SPELLINGS_PER_BATCH = 2000;
 const ALL_TIME = ['sale', 'jeonse'].map(kind => ({
@@ -21,9 +22,14 @@ const ALL_TIME = ['sale', 'jeonse'].map(kind => ({
   lastDay: 9999_12_31,
 }));
 
+// What describing a complex needs to know of the regions and the schools.
+export const readSurroundings = async (job, regionTables) => ({
+  locate: createGazetteer(regionTables ?? (await readRegionTables(job.db))),
+  distanceToSchool: await readSchoolDistances(job),
+});
+
 // Each locality in scope, as the list of region names under which it is stored.
-const localitiesIn = async (db, { type, regionNames, regionTables }) => {
-  const locate = createGazetteer(regionTables ?? (await readRegionTables(db)));
+const localitiesIn = async (db, locate, { type, regionNames }) => {
   const regions = await db
     .selectFrom('spellings')
     .select(['regionName', db.fn.countAll().as('size')])
@@ -46,7 +52,13 @@ const localitiesIn = async (db, { type, regionNames, regionTables }) => {
   );
 };
 
-const readSpellings = async ({ db, removedId }, localities, type) => {
+const readSpellings = async ({ db, loadId, removedId }, localities, type) => {
+  const lastDayWithout = id =>
+    db
+      .selectFrom('sightings')
+      .select(db.fn.max('lastDay').as('day'))
+      .whereRef('spellingId', '=', 'spellings.id')
+      .where('loadId', '!=', id);
   const places = new Map(
     localities.flatMap((names, localityId) =>
       names.map(place => [place.storedName, { ...place, localityId }]),
@@ -55,14 +67,8 @@ const readSpellings = async ({ db, removedId }, localities, type) => {
   const spellings = await db
     .selectFrom('spellings')
     .selectAll()
-    .select(eb =>
-      eb
-        .selectFrom('sightings')
-        .select(eb.fn.max('lastDay').as('day'))
-        .whereRef('spellingId', '=', 'spellings.id')
-        .where('loadId', '!=', removedId)
-        .as('lastDay'),
-    )
+    .select(lastDayWithout(removedId).as('lastDay'))
+    .select(lastDayWithout(loadId).as('lastDayBefore'))
     .where(anyOf(db, 'regionName', [...places.keys()]))
     .$if(Boolean(type), query => query.where('type', '=', type))
     .execute();
@@ -82,11 +88,16 @@ const readShown = async (db, spellings) => {
 
 const stageComplexes = async (job, spellings, change) => {
   const { db } = job;
-  const shown = await readShown(db, spellings);
+  const identified = await identifyComplexes(job, spellings);
+  const settled = change.addsDeals ? settledComplexes(identified) : new Set();
+  const note = (id, members) =>
+    change.complexes.push({ id, spellingIds: members.map(each => each.id) });
+  settled.forEach(members => note(members[0].complexId, members));
   // When a complex splits, its oldest part that is still listed keeps the id.
-  const complexes = (await identifyComplexes(job, spellings)).sort(
-    (a, b) => isListed(b) - isListed(a),
-  );
+  const complexes = identified
+    .filter(members => !settled.has(members))
+    .sort((a, b) => isListed(b) - isListed(a));
+  const shown = await readShown(db, complexes.flat());
   const rows = await describeComplexes(job, complexes, change.distanceToSchool);
   const changedRows = [];
   const movedSpellings = [];
@@ -102,7 +113,7 @@ const stageComplexes = async (job, spellings, change) => {
       }
       change.unlistedIds.push(id);
     }
-    change.complexes.push({ id, spellingIds: members.map(each => each.id) });
+    note(id, members);
     if (!before || COMPLEX_COLUMNS.some(name => before[name] !== after[name])) {
       changedRows.push([id, ...COMPLEX_COLUMNS.map(name => after[name])]);
       change.staleIds.add(id);
@@ -121,19 +132,23 @@ const stageComplexes = async (job, spellings, change) => {
 // `scope` narrows the work, and is empty for everything:
 //   type, regionNames  only these complexes
 //   period             {kind, firstDay, lastDay} in which their deals may differ
-//   regionTables       the regions as they will be, if they are changing
+//   addsDeals          whether a new deal file is all that changes
+//   surroundings       from readSurroundings, if the caller has them
 export const stageChange = async (job, scope = {}) => {
   const { db } = job;
+  const { locate, distanceToSchool } =
+    scope.surroundings ?? (await readSurroundings(job));
   const change = {
     ids: await createIdLedger(db),
-    distanceToSchool: await readSchoolDistances(job),
+    distanceToSchool,
+    addsDeals: scope.addsDeals,
     complexes: [],
     unlistedIds: [],
     staleIds: new Set(),
     complexesChanged: false,
   };
   const sizeOf = places => places.reduce((sum, { size }) => sum + size, 0);
-  const localities = await localitiesIn(db, scope);
+  const localities = await localitiesIn(db, locate, scope);
   for (const batch of batchesOf(localities, sizeOf, SPELLINGS_PER_BATCH)) {
     await stageComplexes(
       job,
@@ -159,12 +174,14 @@ export const stageChange = async (job, scope = {}) => {
 
   const leavingIds = unlistedIds.concat(absorbed.map(({ id }) => id));
   leavingIds.forEach(id => staleIds.add(id));
-  await bulkInsert(
-    db,
-    'stagedStaleComplexes',
-    ['id'],
-    Array.from(staleIds, id => [id]),
-  );
+  for (const ids of slicesOf([...staleIds])) {
+    await bulkInsert(
+      db,
+      'stagedStaleComplexes',
+      ['id'],
+      ids.map(id => [id]),
+    );
+  }
   return {
     added: Math.max(gained, 0),
     lastId,

@@ -1,11 +1,13 @@
+/* eslint-disable no-bitwise -- two values share an integer */
 // Deals as runs of 32-bit integers: ten million of them as objects would not fit
-// in memory. A day is the number YYYYMMDD, and a price is in 만원.
+// in memory. A day is the number YYYYMMDD, and a price is in 만원. The three
+// integers of a deal hold its day and marks, its area, and its price and floor.
 
 export const MARKS = { cancelled: 1, direct: 2, newContract: 4, renewal: 8 };
-export const NO_FLOOR = -1000;
+export const NO_FLOOR = -50;
 export const WON_PER_PRICE_UNIT = 10_000;
 
-const FIELDS = 5;
+const FIELDS = 3;
 export const BYTES_PER_DEAL = FIELDS * 4;
 
 export const dateOfDay = day =>
@@ -14,12 +16,14 @@ export const dateOfDay = day =>
 export const unpackDeals = ({ deals: bytes, loadId }, into) => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   for (let at = 0; at < bytes.length; at += BYTES_PER_DEAL) {
+    const dayAndMarks = view.getInt32(at, true);
+    const priceAndFloor = view.getInt32(at + 8, true);
     into.push({
-      day: view.getInt32(at, true),
+      day: dayAndMarks >> 4,
       areaCm2: view.getInt32(at + 4, true),
-      price: view.getInt32(at + 8, true),
-      floor: view.getInt32(at + 12, true),
-      marks: view.getInt32(at + 16, true),
+      price: priceAndFloor >>> 8,
+      floor: (priceAndFloor & 0xff) + NO_FLOOR,
+      marks: dayAndMarks & 0xf,
       loadId,
     });
   }
@@ -43,11 +47,9 @@ export class DealPacker {
     group.lastDay = Math.max(group.lastDay, day);
     if (price) {
       const at = this.size++ * SLOTS_PER_DEAL;
-      this.values[at] = day;
+      this.values[at] = (day << 4) | marks;
       this.values[at + 1] = areaCm2;
-      this.values[at + 2] = price;
-      this.values[at + 3] = floor;
-      this.values[at + 4] = marks;
+      this.values[at + 2] = (price << 8) | (floor - NO_FLOOR);
       this.values[at + FIELDS] = group.latest;
       group.latest = at;
       group.count += 1;

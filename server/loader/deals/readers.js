@@ -1,7 +1,7 @@
 // The land ministry's downloads of actual transactions.
 import { bulkDelete } from '../../db/bulkInsert.js';
 import { publishChange } from '../complexes/publishChange.js';
-import { stageChange } from '../complexes/stageChange.js';
+import { readSurroundings, stageChange } from '../complexes/stageChange.js';
 import { notCovered, propertyType } from './propertyType.js';
 import { storeSightings } from './sightings.js';
 
@@ -16,7 +16,7 @@ const NO_CANCELLATIONS =
 
 // Only the places and days that the load covers are worked out again.
 const stageWhatLoadCovers = async (job, kind) => {
-  const { db, loadId } = job;
+  const { db, loadId, run = {} } = job;
   const covered = await db
     .selectFrom('sightings')
     .innerJoin('spellings', 'spellings.id', 'spellingId')
@@ -27,7 +27,11 @@ const stageWhatLoadCovers = async (job, kind) => {
     .groupBy(['regionName', 'type'])
     .execute();
   const days = covered.flatMap(row => [row.firstDay, row.lastDay]).sort();
+  // Regions and schools load before any deals, so one reading serves a whole run.
+  run.surroundings ??= await readSurroundings(job);
   return stageChange(job, {
+    surroundings: run.surroundings,
+    addsDeals: !job.removedId,
     type: covered[0]?.type,
     regionNames: covered.map(({ regionName }) => regionName),
     period: days.length

@@ -15,7 +15,7 @@ import { DealPacker } from './packedDeals.js';
 
 // These bound the memory of a load. A larger file is stored in several rounds.
 const DEALS_PER_ROUND = 2_600_000;
-const SPELLINGS_PER_ROUND = 500_000;
+const SPELLINGS_PER_ROUND = 400_000;
 const ROOM_FOR_A_BATCH = 50_000;
 const BYTES_OF_A_SHORT_ROW = 50;
 const SPELLINGS_PER_WRITE = 2000;

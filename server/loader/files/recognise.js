@@ -15,7 +15,7 @@ export const headingKey = text =>
 
 const headRows = async scan => {
   const rows = [];
-  const steps = scan((cells, line) => rows.push({ cells: cells ?? [], line }));
+  const steps = scan((cells, line) => rows.push({ cells, line }));
   while (rows.length < HEAD_ROWS && !(await steps.next()).done) {
     // Each step adds to `rows`.
   }
@@ -63,6 +63,9 @@ function* fitsIn(rows, readers) {
   }
 }
 
+const isNearer = (a, b) =>
+  (a.found - b.found || b.missing.length - a.missing.length) > 0;
+
 const unknownKind = nearest =>
   nearest?.found >= COLUMNS_THAT_SUGGEST_A_KIND
     ? new Refusal(
@@ -96,7 +99,7 @@ export const recognise = async (source, readers) => {
         }
         return { reader: layout.reader, layout: { ...layout, delimiter } };
       }
-      nearest = nearest?.found >= layout.found ? nearest : layout;
+      nearest = nearest && !isNearer(layout, nearest) ? nearest : layout;
     }
   }
   throw unknownKind(nearest);

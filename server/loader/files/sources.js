@@ -50,8 +50,12 @@ const writeOut = async (source, search) => {
 };
 
 const sourcesInZip = async (source, search) => {
-  const { file, depth = 0, unzipped = { bytes: 0 } } = source;
-  let entries = await listZip(depth ? await writeOut(source, search) : file);
+  const { file, depth = 0, unzipped = { bytes: 0, files: 0 } } = source;
+  let entries = await listZip(
+    depth ? await writeOut(source, search) : file,
+    unzipped.files,
+  );
+  unzipped.files += entries.length;
   unzipped.bytes += entries.reduce((sum, { bytes }) => sum + bytes, 0);
   checkSize('Unzipped, the file', unzipped.bytes, LIMITS.unzippedBytes);
   if (isWorkbook(entries)) {

@@ -2,12 +2,13 @@
 // rightly hold a whole sheet in memory, at 365 MB for 100,000 rows.
 import { Parser } from 'saxen';
 import { LIMITS } from '../limits.js';
-import { asDamage, checkSize } from '../problems.js';
+import { asDamage, checkCount, checkSize } from '../problems.js';
 import { lineTooLong } from './delimited.js';
 import { decodeText } from './text.js';
 
 const SHEET = /^xl\/worksheets\/([^/]+)\.xml$/;
 const MAX_COLUMNS = 1000;
+const MAX_DEPTH = 100;
 const MAX_ROW_XML = 32 * LIMITS.lineLength;
 
 export const isWorkbook = entries =>
@@ -21,9 +22,11 @@ async function* walkXml(chunks, { open, close }) {
   let inValue = false;
   let inReadingAid = false;
   let unfinished = 0;
+  let depth = 0;
   const parser = new Parser()
     .on('openTag', (prefixed, attributes) => {
       const tag = withoutPrefix(prefixed);
+      checkCount('The sheet', 'nested tags', ++depth, MAX_DEPTH);
       inReadingAid ||= tag === 'rPh';
       inValue = !inReadingAid && (tag === 't' || tag === 'v');
       text = tag === 'c' || tag === 'si' ? '' : text;
@@ -34,6 +37,7 @@ async function* walkXml(chunks, { open, close }) {
     })
     .on('closeTag', prefixed => {
       const tag = withoutPrefix(prefixed);
+      depth -= 1;
       inValue = false;
       inReadingAid &&= tag !== 'rPh';
       unfinished = tag === 'row' || tag === 'si' ? 0 : unfinished;
@@ -105,16 +109,16 @@ const sheetScanner = stringsEntry =>
 // Each sheet as a zip entry that also has `scanSheet(chunks, onRow)`.
 export const sheetsOf = entries => {
   const strings = entries.find(({ name }) => name === 'xl/sharedStrings.xml');
-  return entries
-    .filter(({ name }) => SHEET.test(name))
-    .map(entry => {
-      checkSize('A sheet, unzipped,', entry.bytes, LIMITS.sheetBytes);
-      return {
-        ...entry,
-        name: SHEET.exec(entry.name)[1],
-        checksum: async () =>
-          `${await entry.checksum()}+${await strings?.checksum()}`,
-        scanSheet: sheetScanner(strings),
-      };
-    });
+  const sheets = entries.filter(({ name }) => SHEET.test(name));
+  checkCount('The workbook', 'sheets', sheets.length, LIMITS.sheets);
+  return sheets.map(entry => {
+    checkSize('A sheet, unzipped,', entry.bytes, LIMITS.sheetBytes);
+    return {
+      ...entry,
+      name: SHEET.exec(entry.name)[1],
+      checksum: async () =>
+        `${await entry.checksum()}+${await strings?.checksum()}`,
+      scanSheet: sheetScanner(strings),
+    };
+  });
 };

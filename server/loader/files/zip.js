@@ -6,7 +6,7 @@ import { crc32, createInflateRaw } from 'node:zlib';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import yauzl from 'yauzl';
 import { LIMITS } from '../limits.js';
-import { asDamage, damaged, Refusal } from '../problems.js';
+import { asDamage, checkCount, damaged, Refusal } from '../problems.js';
 
 export const CHUNK_BYTES = 256 * 1024;
 
@@ -66,8 +66,9 @@ const entriesOf = zip =>
       .readEntry();
   });
 
-// The files in a zip: [{name, bytes, checksum(), open()}].
-export const listZip = async path => {
+// The files in a zip: [{name, bytes, checksum(), open()}]. `filesSoFar` counts
+// those of the zips around and beside it.
+export const listZip = async (path, filesSoFar) => {
   let zip;
   try {
     zip = await promisify(yauzl.open)(path, {
@@ -75,12 +76,12 @@ export const listZip = async path => {
       autoClose: false,
       decodeStrings: false,
     });
-    if (zip.entryCount > LIMITS.zipEntries) {
-      throw new Refusal(
-        'too_large',
-        `The zip holds more than ${LIMITS.zipEntries} files`,
-      );
-    }
+    checkCount(
+      'The zip',
+      'files',
+      filesSoFar + zip.entryCount,
+      LIMITS.zipEntries,
+    );
     const readHeader = promisify(zip.readLocalFileHeader.bind(zip));
     const files = [];
     for (const entry of await entriesOf(zip)) {

@@ -5,6 +5,7 @@ import {
   decimalCell,
   isEmptyCell,
   textCell,
+  toWhole,
   wholeCell,
   yearCell,
 } from '../cells.js';
@@ -167,8 +168,8 @@ export const entrancesReader = factFile({
   // A row starts with a district's code, and its dong's code starts with that.
   impliedHeader: cells =>
     cells.length >= ENTRANCE_HEADER.length &&
-    /^\d{5}$/.test(cells[0].trim()) &&
-    cells[2].trim().startsWith(cells[0].trim())
+    toWhole(cells[0]) >= 10_000 &&
+    Math.floor(toWhole(cells[2]) / 100_000) === toWhole(cells[0])
       ? [...ENTRANCE_HEADER, '이동사유코드']
       : undefined,
   readRow(row, at) {

@@ -8,7 +8,7 @@ import {
 } from '../../regions/regionTables.js';
 import { badCell, choiceCell, textCell, wholeCell } from '../cells.js';
 import { publishChange } from '../complexes/publishChange.js';
-import { stageChange } from '../complexes/stageChange.js';
+import { readSurroundings, stageChange } from '../complexes/stageChange.js';
 import { storeRows, sweepRows } from '../storeRows.js';
 
 const abolishedCell = cell =>
@@ -56,8 +56,9 @@ const mergedList = async ({ db, removedId }) => {
 
 const stageRegions = async job => {
   const regionTables = buildRegionTables(await mergedList(job));
+  const surroundings = await readSurroundings(job, regionTables);
   return {
-    ...(await stageChange(job, { regionTables })),
+    ...(await stageChange(job, { surroundings })),
     regionTables,
     changes: changedCodes(await readRegionTables(job.db), regionTables),
   };
