@@ -1,4 +1,5 @@
 // The MapLibre styles of the web maps, for the app and the console.
+import { koreaOutline } from './koreaOutline.js';
 
 export const mapboxStyleName = colors =>
   colors.isDark ? 'mapbox/dark-v11' : 'mapbox/streets-v12';
@@ -89,18 +90,27 @@ const backdropLayers = (colors, language) => {
     );
 
   return [
+    layer('country', 'fill', { 'fill-color': colors.mapOutside }),
     layer('districts', 'fill', { 'fill-color': colors.mapLand }),
     layer('water', 'fill', { 'fill-color': colors.mapWater }),
     layer(
       'dongs',
       'line',
-      { 'line-color': colors.mapBorder, 'line-opacity': 0.25 },
-      { minzoom: 11 },
+      {
+        'line-color': colors.mapBorder,
+        'line-opacity': byZoom(11.5, 0, 13, 0.5),
+      },
+      { minzoom: 11.5 },
     ),
-    layer('districts', 'line', {
-      'line-color': colors.mapBorder,
-      'line-width': byZoom(9, 0.6, 14, 1.8),
-    }),
+    layer(
+      'districts',
+      'line',
+      {
+        'line-color': colors.mapBorder,
+        'line-width': byZoom(9, 0.6, 14, 1.8),
+      },
+      { minzoom: 7.5 },
+    ),
     layer(
       'lines',
       'line',
@@ -111,9 +121,9 @@ const backdropLayers = (colors, language) => {
           colors.fieldEdge,
         ],
         'line-width': byZoom(9, 0.6, 15, 3.5),
-        'line-opacity': 0.4,
+        'line-opacity': byZoom(10, 0.2, 13, 0.5),
       },
-      { layout: { 'line-join': 'round', 'line-cap': 'round' } },
+      { minzoom: 9.5, layout: { 'line-join': 'round', 'line-cap': 'round' } },
     ),
     layer(
       'stations',
@@ -124,7 +134,7 @@ const backdropLayers = (colors, language) => {
         'circle-stroke-color': colors.muted,
         'circle-stroke-width': 1.2,
       },
-      { minzoom: 11.4 },
+      { minzoom: 11.5 },
     ),
     label(
       'dongNames',
@@ -141,13 +151,19 @@ const backdropLayers = (colors, language) => {
         'text-offset': [0, 0.6],
         'text-padding': 10,
       },
-      { minzoom: 11.4 },
+      { minzoom: 11.8 },
     ),
     label(
       'districtNames',
       colors.soft,
       { 'text-size': byZoom(9, 10, 12, 15) },
-      { minzoom: 8, maxzoom: 14 },
+      { minzoom: 8.5, maxzoom: 14 },
+    ),
+    label(
+      'cities',
+      colors.soft,
+      { 'text-size': 12, 'text-anchor': 'top' },
+      { maxzoom: 8.5 },
     ),
   ];
 };
@@ -157,12 +173,16 @@ export const backdropStyle = (backdrop, colors, language) => {
   const ground = {
     id: 'ground',
     type: 'background',
-    paint: { 'background-color': colors.mapOutside },
+    // The rough coast would mislead from near, so there the sea fades into land.
+    paint: {
+      'background-color': byZoom(9, colors.mapWater, 10.5, colors.mapOutside),
+    },
   };
   if (!backdrop) {
     return { version: 8, sources: {}, layers: [ground] };
   }
   const collections = {
+    ...koreaOutline(),
     ...backdrop.layers,
     districtNames: labelPoints(backdrop.layers.districts),
     dongNames: labelPoints(backdrop.layers.dongs),

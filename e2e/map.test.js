@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addDays } from '../domain/dates.js';
 import { refreshFigures } from '../server/figures/refreshFigures.js';
 import {
   seedListing,
   seedTradedComplex,
 } from '../server/testing/seedListings.js';
 import { seedComplex, seedDeals } from '../server/testing/seedPlaces.js';
+import { TODAY } from '../server/testing/testServer.js';
 import { checkAccessibility } from './support/accessibility.js';
 import { button, openApp, SMALL_PHONE, text } from './support/app.js';
 import {
@@ -20,7 +22,10 @@ import {
 
 test('acceptance 1: 450M against an average of 500M is a pin labelled 10%, and tops the list', async t => {
   const { server, office } = await startWithBargain(t);
-  const other = await seedTradedComplex(server, { name: '이웃마을', lng: 127 });
+  const other = await seedTradedComplex(server, {
+    name: '이웃마을',
+    lng: 127.025,
+  });
   await seedListing(server, office, other, { priceKrw: 470 * M });
   await refreshFigures(server);
   const page = await openApp(t, server);
@@ -68,15 +73,36 @@ test('the map opens at the device, and the list follows a drag', async t => {
   await row(page, BUSAN.name).waitFor();
 });
 
+test('the dock lowers for more map, and rises for a pin or a swipe', async t => {
+  const { server } = await startWithBargain(t);
+  const page = await openApp(t, server, { viewport: SMALL_PHONE });
+  const swipe = async points => {
+    const handle = page.getByTestId('dock-handle');
+    await handle.hover({ position: { x: 150, y: 8 } });
+    await page.mouse.down();
+    await page.mouse.move(150, (await handle.boundingBox()).y + points, {
+      steps: 5,
+    });
+    await page.mouse.up();
+  };
+  await row(page, '한빛마을').waitFor();
+  await swipe(80);
+  await row(page, '한빛마을').waitFor({ state: 'hidden' });
+  await pin(page, '한빛마을').click();
+  await row(page, '한빛마을').waitFor();
+  await swipe(-80);
+  await row(page.getByRole('dialog'), '한빛마을').waitFor();
+});
+
 test('a cluster shows its best, and opens into its complexes', async t => {
   const { server, office } = await startWithBargain(t);
   const next = await seedTradedComplex(server, {
     name: '이웃마을',
-    lng: 126.983,
+    lng: 126.992,
   });
   await seedListing(server, office, next, { priceKrw: 400 * M });
   const page = await openApp(t, server);
-  await button(page, 'Zoom in on 2 bargains, up to 20% off').click();
+  await button(page, 'Best discount 20%, 2 bargains, zoom in').click();
   await pin(page, '한빛마을').waitFor();
   await pin(page, '이웃마을').waitFor();
 });
@@ -100,6 +126,11 @@ test('the sheet pages to the end with few rows mounted', async t => {
     await sheet.getByTestId('bargains').elementHandle(),
   );
   assert.ok((await rows(page).count()) < 60);
+
+  await row(sheet, '₩439M').click();
+  await button(page, 'Contact office').waitFor();
+  await page.goBack();
+  await row(sheet, '₩439M').waitFor();
 });
 
 test('the type and the filters narrow the list', async t => {
@@ -120,6 +151,7 @@ test('the type and the filters narrow the list', async t => {
   await checkAccessibility(page);
   await button(page, 'Show 0 bargains').click();
   await text(page, EMPTY).waitFor();
+  await page.reload();
   await button(page, 'Filters, 1 set').waitFor();
   await button(page, 'Clear filters').click();
   await row(page, '은빛빌라').waitFor();
@@ -129,6 +161,30 @@ test('the type and the filters narrow the list', async t => {
   await button(page, 'Show 0 bargains').waitFor();
   await button(page, 'Reset').click();
   await button(page, 'Show 1 bargain').waitFor();
+});
+
+test("ranking by today's price finds what a rising market hides from the average", async t => {
+  const { server, office } = await startWithBargain(t, BUSAN);
+  const rising = await seedComplex(server);
+  await seedDeals(
+    server,
+    rising,
+    Array.from({ length: 48 }, (_, weeks) => ({
+      dealDate: addDays(TODAY, -7 * weeks - 3),
+      priceKrw: (620 - 5 * weeks) * M,
+    })),
+  );
+  await seedListing(server, office, rising, { priceKrw: 520 * M });
+  await refreshFigures(server);
+  const page = await openApp(t, server);
+
+  await text(page, EMPTY).waitFor();
+  await page.getByRole('switch', { name: "Rank by today's price" }).click();
+  await pin(page, rising.name).waitFor();
+  assert.match(
+    await row(page, rising.name).innerText(),
+    /under today[^]*Below today's price · prices rose/,
+  );
 });
 
 test('search jumps to a complex, and to a place', async t => {

@@ -97,7 +97,8 @@ export const areaSearch = app => {
         regions: [area.fullName],
         lot: '',
         roads: [],
-        names: [area.name],
+        // 잠실역(송파구청) is looked for as 잠실역 or just 잠실.
+        names: [...new Set([area.name, area.name.replace(/역(\(.*\))?$/, '')])],
         rank: RANK[area.kind],
       }));
     },

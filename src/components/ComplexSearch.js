@@ -21,7 +21,7 @@ export const ComplexSearchBox = props => {
 };
 
 // `text` is never blank: mount this once something is typed.
-export const ComplexMatches = ({ text, onPick }) => {
+export const ComplexMatches = ({ text, hideEmpty, onPick }) => {
   const { t } = useTranslation();
   const settled = useDebounced(text.trim());
   const query = useApiQuery(
@@ -50,11 +50,13 @@ export const ComplexMatches = ({ text, onPick }) => {
             ))}
           </Card>
         ) : (
-          <EmptyState
-            compact
-            title={t('prices.search.none')}
-            message={t('prices.search.advice')}
-          />
+          !hideEmpty && (
+            <EmptyState
+              compact
+              title={t('prices.search.none')}
+              message={t('prices.search.advice')}
+            />
+          )
         )
       }
     </QueryState>

@@ -3,6 +3,8 @@ import { newestFirst } from './cacheBounds';
 import { queryClient } from './queryCache';
 
 const NEAREST_COUNT = 3;
+const NAMES_FROM_ZOOM = 13;
+const NAMED_PIN = { pinWidth: 104, pinHeight: 58 };
 
 // A `search` is the map's { view, filters }.
 export const fetchBargains = ({ view, filters }, { cursor, signal }) =>
@@ -11,11 +13,20 @@ export const fetchBargains = ({ view, filters }, { cursor, signal }) =>
     signal,
   });
 
-export const fetchPins = ({ view: { bbox, width }, filters }, { signal }) =>
-  api.get('/map/pins', {
-    params: { ...filters, bbox: bbox.join(), width },
-    signal,
-  });
+// From near, pins are `named`: they have room for a price and a name.
+export const fetchPins = async (
+  { view: { bbox, width, zoom }, filters },
+  { signal },
+) => {
+  const named = zoom >= NAMES_FROM_ZOOM;
+  const params = {
+    ...filters,
+    ...(named && NAMED_PIN),
+    bbox: bbox.join(),
+    width,
+  };
+  return { ...(await api.get('/map/pins', { params, signal })), named };
+};
 
 export const fetchNearest = ({ view: { lat, lng }, filters }, { signal }) =>
   api.get('/map/nearest', {

@@ -7,7 +7,7 @@ import {
   setAccessToken,
   setTelemetryEnabled,
 } from '@rnmapbox/maps';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +15,6 @@ import { mapboxStyleName } from '../../../domain/mapStyle';
 import { space, useColors } from '../../constants/theme';
 import { useMapboxToken } from '../../hooks';
 import { MAX_ZOOM, MIN_ZOOM, MOVE_MS } from './camera';
-import MapUnavailable from './MapUnavailable';
 
 const SETTLE_MS = 150;
 const ANCHORS = { bottom: { x: 0.5, y: 1 }, center: { x: 0.5, y: 0.5 } };
@@ -60,6 +59,8 @@ const MapboxMap = ({
   interactive,
   onSettled,
   onPress,
+  onLoad,
+  onFailure,
 }) => {
   const { i18n } = useTranslation();
   const colors = useColors();
@@ -67,22 +68,22 @@ const MapboxMap = ({
 
   useEffect(() => () => clearTimeout(settling.current), [target]);
 
-  // `onMapIdle` would also wait for tiles, which may never come.
-  const handleCamera = ({
-    properties: {
-      center: [lng, lat],
-      zoom,
+  // `onMapIdle` would also wait for tiles, which may never come. Each new
+  // handler costs a native call, so the map's handlers keep their identity.
+  const handleCamera = useCallback(
+    ({ properties: { center, zoom } }) => {
+      clearTimeout(settling.current);
+      // A new map reports the whole globe before it takes its first stop.
+      if (Math.round(zoom) >= MIN_ZOOM) {
+        const [lng, lat] = center;
+        settling.current = setTimeout(
+          () => onSettled({ lat, lng, zoom }),
+          SETTLE_MS,
+        );
+      }
     },
-  }) => {
-    clearTimeout(settling.current);
-    // A new map reports the whole globe before it takes its first stop.
-    if (Math.round(zoom) >= MIN_ZOOM) {
-      settling.current = setTimeout(
-        () => onSettled({ lat, lng, zoom }),
-        SETTLE_MS,
-      );
-    }
-  };
+    [onSettled],
+  );
 
   const bottom = frame.bottom + space.sm;
   return (
@@ -101,6 +102,8 @@ const MapboxMap = ({
       logoPosition={{ bottom, left: space.sm }}
       attributionPosition={{ bottom, left: LOGO_WIDTH }}
       onCameraChanged={handleCamera}
+      onDidFinishLoadingStyle={onLoad}
+      onMapLoadingError={onFailure}
       onPress={({
         geometry: {
           coordinates: [lng, lat],
@@ -108,18 +111,46 @@ const MapboxMap = ({
       }) => onPress?.({ lat, lng })}
     >
       <MovingCamera start={start} target={target} />
-      {markers.map(({ id, lat, lng, anchor, raised, view }) => (
+      {markers.map(({ id, lat, lng, anchor, raised, pressable, view }) => (
         <MarkerView
           key={id}
           allowOverlap
           coordinate={[lng, lat]}
           anchor={ANCHORS[anchor]}
           isSelected={raised}
+          pointerEvents={pressable ? 'auto' : 'none'}
         >
           {view}
         </MarkerView>
       ))}
     </MapView>
+  );
+};
+
+// Mapbox shows no marker until it has its style. An error after that is only a
+// missing tile, and a style may still come from the disk after an error.
+const WatchedMap = ({ unavailable, ...props }) => {
+  const [attempt, setAttempt] = useState(0);
+  const [loaded, setLoaded] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const onLoad = useCallback(() => setLoaded(true), []);
+  const onFailure = useCallback(() => setFailed(true), []);
+
+  const retry = () => {
+    setFailed(false);
+    setAttempt(attempt + 1);
+  };
+
+  return (
+    <>
+      <MapboxMap
+        key={attempt}
+        {...props}
+        onLoad={onLoad}
+        onFailure={onFailure}
+      />
+      {failed && !loaded && unavailable(retry)}
+    </>
   );
 };
 
@@ -141,9 +172,9 @@ const MapCanvas = props => {
   }, [token, showBoundary]);
 
   if (token === null) {
-    return <MapUnavailable frame={props.frame} />;
+    return props.unavailable();
   }
-  return ready && <MapboxMap {...props} />;
+  return ready && <WatchedMap {...props} />;
 };
 
 const styles = StyleSheet.create({

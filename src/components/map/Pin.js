@@ -16,7 +16,7 @@ const Words = props => (
 // A bubble whose tip marks the spot. A cluster marks no one spot, so it is round
 // and has no tip.
 const Pin = ({ pin, onPress }) => {
-  const { label, caption, badge, cluster, quiet, selected } = pin;
+  const { label, detail, caption, badge, cluster, quiet, selected } = pin;
   const styles = useStyles();
   const colors = useColors();
   const { ground, edge, ink, well } =
@@ -34,7 +34,12 @@ const Pin = ({ pin, onPress }) => {
           ) : (
             <Icon name="home" size={18} color={ink} />
           )}
-          {Boolean(badge) && (
+          {Boolean(detail) && (
+            <Words variant="caption" color={ink}>
+              {detail}
+            </Words>
+          )}
+          {Boolean(badge) && cluster && (
             <View style={[styles.badge, { backgroundColor: colors[well] }]}>
               <Words variant="caption" color={ink} style={styles.fine}>
                 {badge}
@@ -48,6 +53,13 @@ const Pin = ({ pin, onPress }) => {
           </Words>
         )}
       </View>
+      {Boolean(badge) && !cluster && (
+        <View style={[styles.badge, styles.corner]}>
+          <Words variant="caption" color="text" style={styles.fine}>
+            {badge}
+          </Words>
+        </View>
+      )}
       {!cluster && <View style={[styles.tip, paint]} />}
     </>
   );
@@ -55,7 +67,7 @@ const Pin = ({ pin, onPress }) => {
   return onPress ? (
     <Touchable
       label={
-        pin.accessibilityLabel ?? [caption, label].filter(Boolean).join(', ')
+        pin.accessibilityLabel ?? [label, caption].filter(Boolean).join(', ')
       }
       onPress={() => onPress(pin)}
       style={styles.pin}
@@ -68,7 +80,13 @@ const Pin = ({ pin, onPress }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  pin: { alignItems: 'center', justifyContent: 'flex-end' },
+  // The padding holds the corner badge, which a phone would clip outside it.
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: 10,
+    paddingHorizontal: space.sm,
+  },
   bubble: {
     alignItems: 'center',
     paddingHorizontal: space.sm,
@@ -92,7 +110,16 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
-  fine: { maxWidth: 64, fontSize: 11, lineHeight: 16 },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 2,
+    minWidth: 18,
+    borderWidth: 1,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.card,
+  },
+  fine: { maxWidth: 88, fontSize: 11, lineHeight: 16 },
   tip: {
     width: 9,
     height: 9,

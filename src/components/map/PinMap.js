@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
-import { boxAround, cameraToFit, CENTRAL_SEOUL, viewOf } from './camera';
+import { boxAround, canvasCamera, CENTRAL_SEOUL, viewOf } from './camera';
 import MapCanvas from './MapCanvas';
 import MapUnavailable from './MapUnavailable';
 import Pin from './Pin';
@@ -22,8 +22,9 @@ const useOnNewValue = (value, handle) => {
 };
 
 // The map moves whenever the value of `camera` changes: to { lat, lng, zoom },
-// to { bbox, maxZoom }, or around the pins if there is none. `onViewChange` gets
-// the camera with the `bbox` and `width` of what is not `covered`.
+// to { bbox, minZoom, maxZoom }, or around the pins if there is none.
+// `onViewChange` gets the camera with the `bbox` and `width` of what is not
+// `covered`. `onUnavailable` gets whether no map can be drawn.
 const PinMap = ({
   pins = [],
   camera = pins.length ? { bbox: boxAround(pins) } : CENTRAL_SEOUL,
@@ -33,6 +34,7 @@ const PinMap = ({
   onPinPress,
   onPress,
   onViewChange,
+  onUnavailable,
   style,
 }) => {
   const { t } = useTranslation();
@@ -43,7 +45,7 @@ const PinMap = ({
   const frame = size && { ...size, top, bottom };
 
   useOnNewValue(frame && camera, () => {
-    const next = camera.bbox ? cameraToFit(camera, frame) : { ...camera };
+    const next = canvasCamera(camera, frame);
     setTarget(next);
     setCurrent(next);
   });
@@ -66,6 +68,7 @@ const PinMap = ({
       lng: pin.lng,
       anchor: 'bottom',
       raised: Boolean(pin.selected),
+      pressable: Boolean(onPinPress),
       view: <Pin pin={pin} onPress={onPinPress} />,
     }));
   if (userPosition) {
@@ -79,9 +82,17 @@ const PinMap = ({
     });
   }
 
+  const unavailable = onRetry => (
+    <MapUnavailable frame={frame} onRetry={onRetry} onShown={onUnavailable} />
+  );
+
   return (
     <View testID="map" onLayout={measure} style={[styles.map, style]}>
-      <ErrorBoundary fallback={<MapUnavailable canRetry frame={frame} />}>
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) =>
+          unavailable(resetErrorBoundary)
+        }
+      >
         {target && (
           <MapCanvas
             start={current}
@@ -91,6 +102,7 @@ const PinMap = ({
             interactive={interactive}
             onSettled={setCurrent}
             onPress={onPress}
+            unavailable={unavailable}
           />
         )}
       </ErrorBoundary>

@@ -1,9 +1,11 @@
 // Web Mercator arithmetic, done here and not by the map, so that the view is
 // known, and the list works, where no map can be drawn. A camera is
 // { lat, lng, zoom }. A frame is the map's { width, height }, and how much of its
-// { top, bottom } is covered.
+// { top, bottom } is covered. A screen's cameras name the middle of what is not
+// covered, and the canvas's name the middle of the whole map.
 
-export const CENTRAL_SEOUL = { lat: 37.5665, lng: 126.978, zoom: 11.5 };
+// From City Hall to the river.
+export const CENTRAL_SEOUL = { lat: 37.551, lng: 126.984, zoom: 10.7 };
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
 export const MOVE_MS = 400;
@@ -20,8 +22,14 @@ const unstretch = y => Math.atan(Math.sinh(y * RADIANS)) / RADIANS;
 
 const degreesPerPoint = zoom => 360 / WORLD_POINTS / 2 ** zoom;
 
-export const limitZoom = (zoom, closest = MAX_ZOOM) =>
-  Math.max(MIN_ZOOM, Math.min(closest, zoom));
+const northOf = (lat, points, zoom) =>
+  unstretch(stretch(lat) + points * degreesPerPoint(zoom));
+
+export const limitZoom = (zoom, min = MIN_ZOOM, max = MAX_ZOOM) =>
+  Math.max(min, Math.min(max, zoom));
+
+export const isInBox = ({ lat, lng }, [west, south, east, north]) =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
 
 export const boxAround = places => {
   const lngs = places.map(place => place.lng);
@@ -38,35 +46,43 @@ export const boxAround = places => {
 const rounded = value => Number(value.toFixed(5));
 
 export const viewOf = ({ lat, lng, zoom }, { width, height, top, bottom }) => {
-  const scale = degreesPerPoint(zoom);
+  const middle = northOf(lat, (bottom - top) / 2, zoom);
+  const halfHeight = Math.max((height - top - bottom) / 2, 1);
+  const halfWidth = (width / 2) * degreesPerPoint(zoom);
   return {
-    lat: rounded(lat),
+    lat: rounded(middle),
     lng: rounded(lng),
     zoom: rounded(zoom),
     width: Math.round(width),
     bbox: [
-      lng - (width / 2) * scale,
-      unstretch(stretch(lat) - Math.max(height / 2 - bottom, 1) * scale),
-      lng + (width / 2) * scale,
-      unstretch(stretch(lat) + Math.max(height / 2 - top, 1) * scale),
+      lng - halfWidth,
+      northOf(middle, -halfHeight, zoom),
+      lng + halfWidth,
+      northOf(middle, halfHeight, zoom),
     ].map(rounded),
   };
 };
 
-export const cameraToFit = ({ bbox, maxZoom = SINGLE_SPOT_ZOOM }, frame) => {
+const cameraToFit = ({ bbox, minZoom, maxZoom = SINGLE_SPOT_ZOOM }, frame) => {
   const [west, south, east, north] = bbox;
-  const top = frame.top + MARGIN.top;
-  const bottom = frame.bottom + MARGIN.bottom;
+  const hidden = frame.top + MARGIN.top + frame.bottom + MARGIN.bottom;
   const needed = Math.max(
     (east - west) / Math.max(frame.width - 2 * MARGIN.side, 1),
     (stretch(north) - stretch(south)) /
-      Math.max(frame.height - top - bottom, frame.height / 3),
+      Math.max(frame.height - hidden, MARGIN.top),
   );
-  const zoom = limitZoom(Math.log2(degreesPerPoint(0) / needed), maxZoom);
-  const middle = (stretch(north) + stretch(south)) / 2;
+  const zoom = limitZoom(
+    limitZoom(Math.log2(degreesPerPoint(0) / needed), minZoom, maxZoom),
+  );
+  const middle = unstretch((stretch(north) + stretch(south)) / 2);
   return {
-    lat: unstretch(middle + ((top - bottom) / 2) * degreesPerPoint(zoom)),
+    lat: northOf(middle, (MARGIN.top - MARGIN.bottom) / 2, zoom),
     lng: (west + east) / 2,
     zoom,
   };
+};
+
+export const canvasCamera = (camera, frame) => {
+  const { lat, lng, zoom } = camera.bbox ? cameraToFit(camera, frame) : camera;
+  return { lat: northOf(lat, (frame.top - frame.bottom) / 2, zoom), lng, zoom };
 };

@@ -2,27 +2,25 @@
 // docked under the map, and opens whole in the sheet.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  PanResponder,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, Animated, View } from 'react-native';
 import { AppText, Chip, IconButton, Row, Sheet } from '../../components';
 import { radius, space, themedStyles, useColors } from '../../constants/theme';
 import BargainList from './BargainList';
-import PinLegend from './PinLegend';
+import ListGuide from './ListGuide';
 import { useBargainCount } from './useBargains';
+import { useDockDrag } from './useDockDrag';
 
-const SHARE_OF_WINDOW = 0.34;
-const SWIPE_POINTS = 12;
+export const DOCK_HEADER_HEIGHT = 72;
 
 const BargainDock = ({
   search,
   list,
   pins,
   lastViewed,
+  height,
+  lowered,
   picked,
+  onLower,
   onUnpick,
   onFilters,
   onJump,
@@ -31,17 +29,24 @@ const BargainDock = ({
   const styles = useStyles();
   const colors = useColors();
   const countText = useBargainCount();
-  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
   const [open, setOpen] = useState(false);
-  const [swipeUp] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (event, { dy }) => dy < -SWIPE_POINTS,
-      onPanResponderGrant: () => setOpen(true),
-    }),
-  );
+  // The sheet leaves while a listing's page covers it, and comes back at that row.
+  const [opened, setOpened] = useState(null);
+  const drag = useDockDrag({
+    least: DOCK_HEADER_HEIGHT,
+    resting: lowered ? DOCK_HEADER_HEIGHT : height,
+    onSwipe: up => (up > 0 && !lowered ? setOpen(true) : onLower(up < 0)),
+  });
+
+  const close = () => {
+    setOpen(false);
+    setOpened(null);
+  };
 
   const { filters } = search;
-  const byToday = filters.rank === 'today';
+  const { rank = 'average' } = filters;
+  const byToday = rank === 'today';
+  const listKey = JSON.stringify(picked ?? search);
   const title =
     picked?.complexName ??
     (pins.data?.total && !picked
@@ -54,9 +59,7 @@ const BargainDock = ({
       numberOfLines={1}
       style={styles.shrink}
     >
-      {lastViewed
-        ? t('map.list.lastViewed')
-        : t(`map.list.order.${filters.rank ?? 'average'}`)}
+      {lastViewed ? t('map.list.lastViewed') : t(`map.list.order.${rank}`)}
     </AppText>
   );
   const rankSwitch = (
@@ -70,25 +73,25 @@ const BargainDock = ({
       }
     />
   );
-  const rows = header => (
+  const rows = props => (
     <BargainList
       // A new search starts from the top.
-      key={JSON.stringify(picked ?? search)}
+      key={listKey}
       search={search}
       list={list}
-      header={header}
+      {...props}
       complexId={picked?.complexId}
       onFilters={onFilters}
       onJump={camera => {
-        setOpen(false);
+        close();
         onJump(camera);
       }}
     />
   );
 
   return (
-    <View style={[styles.dock, { height }]}>
-      <View {...swipeUp.panHandlers} style={styles.top}>
+    <Animated.View style={[styles.dock, { height: drag.height }]}>
+      <View testID="dock-handle" {...drag.panHandlers} style={styles.top}>
         <View style={styles.handle} />
         <Row gap="xs">
           <View style={styles.fill}>
@@ -122,20 +125,27 @@ const BargainDock = ({
           <IconButton
             icon="chevron-up"
             variant="plain"
-            label={t('map.list.expand')}
-            onPress={() => setOpen(true)}
+            label={t(lowered ? 'map.list.raise' : 'map.list.expand')}
+            onPress={() => (lowered ? onLower(false) : setOpen(true))}
           />
         </Row>
       </View>
-      {!open && rows()}
-      <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
+      {!open && !lowered && rows()}
+      <Sheet visible={open} title={title} onClose={close}>
         <Row spread style={styles.sheetBar}>
           {order}
           {rankSwitch}
         </Row>
-        {rows(!byToday && <PinLegend />)}
+        {rows({
+          header: <ListGuide rank={rank} />,
+          initialScrollIndex:
+            opened?.listKey === listKey && opened.index < list.items.length
+              ? opened.index
+              : undefined,
+          onOpen: index => setOpened({ listKey, index }),
+        })}
       </Sheet>
-    </View>
+    </Animated.View>
   );
 };
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, EmptyState, PagedList, Row } from '../../components';
@@ -10,8 +9,10 @@ import { useApiQuery } from '../../hooks';
 import { fetchNearest } from '../../services/map';
 import { sheetFilterCount, withoutSheetFilters } from './filters';
 
-const NoBargains = ({ search, onFilters, onJump }) => {
+const NoBargains = ({ search, complexId, onFilters, onJump }) => {
   const { t } = useTranslation();
+  const { type, rank } = search.filters;
+  const narrowed = sheetFilterCount(search.filters) > 0;
   const nearest = useApiQuery(
     ['nearestBargains', search],
     call => fetchNearest(search, call),
@@ -22,7 +23,10 @@ const NoBargains = ({ search, onFilters, onJump }) => {
 
   return (
     <>
-      <EmptyState compact title={t('map.empty.title')} />
+      <EmptyState
+        compact
+        title={t(complexId ? 'map.empty.complex' : 'map.empty.title')}
+      />
       <Row wrap style={styles.actions}>
         {nearest?.length > 0 && (
           <Button
@@ -33,12 +37,16 @@ const NoBargains = ({ search, onFilters, onJump }) => {
             onPress={() => onJump({ bbox: boxAround(nearest) })}
           />
         )}
-        {sheetFilterCount(search.filters) > 0 && (
+        {(narrowed || Boolean(type)) && (
           <Button
             compact
             variant="neutral"
             title={t('map.empty.clear')}
-            onPress={() => onFilters(withoutSheetFilters(search.filters))}
+            onPress={() =>
+              onFilters(
+                narrowed ? withoutSheetFilters(search.filters) : { rank },
+              )
+            }
           />
         )}
       </Row>
@@ -52,14 +60,21 @@ const BargainList = ({
   complexId,
   onFilters,
   onJump,
+  onOpen,
   ...props
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { rank } = search.filters;
-  const renderItem = useCallback(
-    ({ item }) => <ListingRow listing={item} rank={rank} />,
-    [rank],
+  const renderItem = ({ item, index }) => (
+    <ListingRow
+      listing={item}
+      rank={rank}
+      onPress={() => {
+        onOpen?.(index);
+        navigation.navigate('ListingDetail', { listingId: item.id });
+      }}
+    />
   );
 
   return (
@@ -68,7 +83,12 @@ const BargainList = ({
       query={list}
       renderItem={renderItem}
       empty={
-        <NoBargains search={search} onFilters={onFilters} onJump={onJump} />
+        <NoBargains
+          search={search}
+          complexId={complexId}
+          onFilters={onFilters}
+          onJump={onJump}
+        />
       }
       footer={
         complexId && (

@@ -1,29 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components';
-import { radius, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 
 // On a shorter screen the zoom buttons would hide too much of the map.
 const ROOMY_HEIGHT = 700;
 
-const MapButtons = ({ onLocate, onZoom }) => {
+const MapButtons = ({ locate, locating, zoomBy, canZoom, wholeMap }) => {
   const { t } = useTranslation();
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT || wholeMap;
   return (
     <View style={styles.column}>
-      {roomy && (
+      {roomy && canZoom && (
         <>
           <IconButton
             variant="floating"
             icon="add"
             label={t('map.zoomIn')}
-            onPress={() => onZoom(1)}
+            onPress={() => zoomBy(1)}
           />
           <IconButton
             variant="floating"
             icon="remove"
             label={t('map.zoomOut')}
-            onPress={() => onZoom(-1)}
+            onPress={() => zoomBy(-1)}
           />
         </>
       )}
@@ -32,7 +32,8 @@ const MapButtons = ({ onLocate, onZoom }) => {
         icon="locate"
         color="link"
         label={t('map.locate')}
-        onPress={onLocate}
+        disabled={locating}
+        onPress={locate}
       />
     </View>
   );
@@ -40,9 +41,10 @@ const MapButtons = ({ onLocate, onZoom }) => {
 
 const styles = StyleSheet.create({
   column: {
-    position: 'absolute',
-    right: space.md,
-    bottom: radius.sheet + space.md,
+    alignSelf: 'flex-end',
+    marginRight: space.md,
+    // Clear of the map's credits.
+    marginBottom: space.xl,
     gap: 6,
     pointerEvents: 'box-none',
   },

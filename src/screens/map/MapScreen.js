@@ -1,45 +1,47 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_ZOOM } from '../../components/map/camera';
+import { isInBox, MAX_ZOOM } from '../../components/map/camera';
 import PinMap from '../../components/map/PinMap';
-import { radius } from '../../constants/theme';
-import BargainDock from './BargainDock';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useMapFilters } from '../../stores/mapFilters';
+import BargainDock, { DOCK_HEADER_HEIGHT } from './BargainDock';
 import FilterSheet from './FilterSheet';
 import MapButtons from './MapButtons';
 import MapToolbar, { TOOLBAR_HEIGHT } from './MapToolbar';
-import { useBargainCount, useBargains } from './useBargains';
+import { useBargainPins } from './useBargainPins';
+import { useBargains } from './useBargains';
 import { useMapCamera } from './useMapCamera';
 
-const NAMES_FROM_ZOOM = 13.5;
-const CLUSTER_ZOOM_STEP = 2.5;
-const MAX_BADGE = 999;
-
-const badgeOf = ({ count, more }) =>
-  count > 1 &&
-  `${Math.min(count, MAX_BADGE)}${more || count > MAX_BADGE ? '+' : ''}`;
+const DOCK_SHARE_OF_WINDOW = 0.34;
+const MAP_FAILURE_HEIGHT = 100;
+const CLUSTER_ZOOM_STEP = { least: 1, most: 2.5 };
 
 const MapScreen = () => {
-  const { t } = useTranslation();
-  const countText = useBargainCount();
-  const insets = useSafeAreaInsets();
-  const { camera, view, follow, userPosition, moveTo, locate, zoomBy } =
+  const top = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+  const dockHeight = Math.round(
+    useWindowDimensions().height * DOCK_SHARE_OF_WINDOW,
+  );
+  const keyboardShown = useKeyboardShown();
+  const { camera, view, follow, userPosition, moveTo, ...controls } =
     useMapCamera();
-  const [filters, setFilters] = useState({});
+  const { filters } = useMapFilters();
   const [filtering, setFiltering] = useState(false);
   const [picked, setPicked] = useState(null);
+  const [lowered, setLowered] = useState(false);
+  const [mapless, setMapless] = useState(false);
+  // The map keeps its size under the keyboard, so a search lands where it should.
+  const [height, setHeight] = useState(0);
   const bargains = useBargains({ view, filters }, picked);
+  const pins = useBargainPins(bargains.pins.data, picked);
 
   const changeFilters = next => {
     setPicked(null);
-    setFilters(next);
+    useMapFilters.setState({ filters: next });
   };
 
   const handleView = next => {
-    const [west, south, east, north] = next.bbox;
-    const { lat, lng } = picked ?? {};
-    if (lng < west || lng > east || lat < south || lat > north) {
+    if (picked && !isInBox(picked, next.bbox)) {
       setPicked(null);
     }
     follow(next);
@@ -50,68 +52,76 @@ const MapScreen = () => {
     moveTo(next);
   };
 
-  const handlePin = pin => {
-    if (pin.cluster && view.zoom < MAX_ZOOM) {
+  const handlePin = ({ lat, lng, bbox, complexId, complexName, selected }) => {
+    if (selected) {
+      setPicked(null);
+    } else if (bbox && view.zoom < MAX_ZOOM) {
       jumpTo({
-        bbox: pin.bbox,
-        maxZoom: Math.min(view.zoom + CLUSTER_ZOOM_STEP, MAX_ZOOM),
+        bbox,
+        minZoom: view.zoom + CLUSTER_ZOOM_STEP.least,
+        maxZoom: view.zoom + CLUSTER_ZOOM_STEP.most,
       });
     } else {
-      const { lat, lng, bbox, complexId, complexName } = pin;
-      setPicked(
-        pin.selected ? null : { lat, lng, bbox, complexId, complexName },
-      );
+      setPicked({ lat, lng, bbox, complexId, complexName });
+      // The dock rises with the pin's rows, and might cover the pin.
+      if (lowered) {
+        moveTo({ lat, lng, zoom: view.zoom });
+      }
     }
   };
 
-  const pins = (bargains.pins.data?.items ?? []).map(pin => ({
-    ...pin,
-    label: `${pin.pct}%`,
-    badge: badgeOf(pin),
-    caption: view?.zoom >= NAMES_FROM_ZOOM && pin.complexName,
-    cluster: Boolean(pin.bbox),
-    quiet: !pin.backed,
-    selected: pin.lat === picked?.lat && pin.lng === picked?.lng,
-    accessibilityLabel: t(pin.bbox ? 'map.pin.cluster' : 'map.pin.spot', {
-      name: pin.complexName,
-      pct: pin.pct,
-      bargains: countText(pin.count, pin.more),
-    }),
-  }));
-  // A complex found by search is marked even where it has no bargain.
-  if (picked && !pins.some(pin => pin.selected)) {
-    pins.push({
-      ...picked,
-      id: 'picked',
-      caption: picked.complexName,
-      selected: true,
-    });
-  }
+  const handleMapPress = () => {
+    if (keyboardShown) {
+      Keyboard.dismiss();
+    } else if (picked) {
+      setPicked(null);
+    } else {
+      setLowered(!lowered);
+    }
+  };
 
   return (
-    <View style={styles.fill}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        keyboardShown || setHeight(nativeEvent.layout.height || height)
+      }
+      style={styles.screen}
+    >
       <MapToolbar
         filters={filters}
         onFilters={changeFilters}
         onMoreFilters={() => setFiltering(true)}
         onJump={jumpTo}
       />
-      <View style={styles.underDock}>
-        <PinMap
-          pins={pins}
-          camera={camera}
-          covered={{ top: insets.top + TOOLBAR_HEIGHT, bottom: radius.sheet }}
-          userPosition={userPosition}
-          onViewChange={handleView}
-          onPinPress={handlePin}
-          onPress={Keyboard.dismiss}
-          style={styles.fill}
-        />
-        <MapButtons onLocate={locate} onZoom={zoomBy} />
-      </View>
+      <PinMap
+        pins={pins}
+        camera={camera}
+        covered={{ top, bottom: lowered ? DOCK_HEADER_HEIGHT : dockHeight }}
+        userPosition={userPosition}
+        onViewChange={handleView}
+        onPinPress={handlePin}
+        onPress={handleMapPress}
+        onUnavailable={setMapless}
+        style={[StyleSheet.absoluteFill, { minHeight: height }]}
+      />
+      <MapButtons
+        {...controls}
+        canZoom={!mapless}
+        wholeMap={lowered && !picked}
+      />
       <BargainDock
         {...bargains}
+        height={
+          mapless
+            ? Math.max(dockHeight, height - top - MAP_FAILURE_HEIGHT)
+            : dockHeight
+        }
+        lowered={lowered && !picked}
         picked={picked}
+        onLower={next => {
+          setLowered(next && !mapless);
+          setPicked(null);
+        }}
         onUnpick={() => setPicked(null)}
         onFilters={changeFilters}
         onJump={jumpTo}
@@ -129,8 +139,7 @@ const MapScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  underDock: { flex: 1, marginBottom: -radius.sheet },
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
 });
 
 export default MapScreen;

@@ -79,6 +79,7 @@ const MapToolbar = ({ filters, onFilters, onMoreFilters, onJump }) => {
       ) : (
         <ChoiceChips
           scroll
+          floating
           label={t('map.type')}
           options={[
             { label: t('map.allTypes') },

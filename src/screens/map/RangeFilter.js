@@ -66,7 +66,7 @@ const RangeFilter = ({ kind, filters, onChange }) => {
         range={range}
         onChange={setRange}
       />
-      <ChipRow scroll>
+      <ChipRow>
         {presets.map(preset => {
           const title = rangeText(preset);
           const selected = title === rangeText(range);

@@ -8,7 +8,7 @@ import { useApiQuery, useDebounced } from '../../hooks';
 import { searchPlaces } from '../../services/map';
 import { notify } from '../../stores/overlays';
 
-const PLACE_ZOOM = 13.5;
+const PLACE_ZOOM = 14;
 const COMPLEX_ZOOM = 15;
 
 const SearchResults = ({ text, onJump }) => {

@@ -1,8 +1,16 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Camera, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  Dimensions,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+} from 'react-native';
 import ListingRow from '../../components/ListingRow';
+import { pinPriceText } from '../../components/map/pinPriceText';
 import { renderScreen } from '../../testing/renderScreen';
+import { askForLocation } from './locationAccess';
 import MapScreen from './MapScreen';
 
 const spot = {
@@ -31,12 +39,15 @@ const openMap = async mapboxToken => {
     routes: {
       'GET /status': { mapboxToken, data: {} },
       'GET /map/listings': { items: [listing], next: null },
-      'GET /map/pins': { items: [{ ...spot, pct: 10, count: 1 }], total: 1 },
+      'GET /map/pins': {
+        items: [{ ...spot, pct: 10, priceKrw: listing.priceKrw, count: 1 }],
+        total: 1,
+      },
     },
   });
   await act(async () =>
     fireEvent(screen.getByTestId('map'), 'layout', {
-      nativeEvent: { layout: { width: 390, height: 500 } },
+      nativeEvent: { layout: Dimensions.get('window') },
     }),
   );
   const listShows = ({ lat, lng }) => {
@@ -64,22 +75,64 @@ test('with a token Mapbox shows the pins, and the list follows its camera', asyn
   const { listShows } = await openMap('pk.test');
   expect(setAccessToken).toHaveBeenCalledWith('pk.test');
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
-  await screen.findByLabelText('한빛마을: 1 bargain, up to 10% off');
+  await screen.findByLabelText('Best discount 10%, 1 bargain, 한빛마을');
   fireEvent(screen.UNSAFE_getByType('MapView'), 'cameraChanged', {
     properties: { center: [129, 35], zoom: 12 },
   });
   await waitFor(() => expect(listShows({ lat: 35, lng: 129 })).toBe(true));
 });
 
+test('a style that fails to load is told, and a missing tile is not', async () => {
+  await openMap('pk.test');
+  const tell = event => fireEvent(screen.UNSAFE_getByType('MapView'), event);
+  tell('mapLoadingError');
+  await screen.findByText('한빛마을');
+  fireEvent.press(screen.getByText('Reload the map'));
+  tell('didFinishLoadingStyle');
+  tell('mapLoadingError');
+  expect(screen.queryByText('Reload the map')).toBeNull();
+});
+
+test('Android does not ask again after an approximate grant', async () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .spyOn(PermissionsAndroid, 'check')
+    .mockImplementation(async name => name.includes('COARSE'));
+  const ask = jest.spyOn(PermissionsAndroid, 'requestMultiple');
+  expect(await askForLocation()).toBe(true);
+  system.restore();
+  expect(ask).not.toHaveBeenCalled();
+  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith(
+    expect.objectContaining({ skipPermissionRequests: true }),
+  );
+});
+
+test.each([
+  [1_356_000_000, '13.6억', '₩1.36B'],
+  [415_000_000, '4.15억', '₩415M'],
+  [85_000_000, '8,500만', '₩85M'],
+])('a pin writes %d as %s and %s', (krw, ...texts) => {
+  expect(['ko', 'en'].map(language => pinPriceText(krw, language))).toEqual(
+    texts,
+  );
+});
+
 test('the locate button moves the camera, or says why it cannot', async () => {
   await openMap('pk.test');
   const setCamera = jest.spyOn(Camera.prototype, 'setCamera');
   const locate = () =>
-    act(async () =>
-      fireEvent.press(screen.getByLabelText('Go to my location')),
-    );
+    act(async () => {
+      fireEvent.press(screen.getByLabelText('Go to my location'));
+    });
   await locate();
-  expect(screen.getByText('Your location is off or not allowed.')).toBeTruthy();
+  await act(async () => fireEvent.press(screen.getByText('Open Settings')));
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  Geolocation.getCurrentPosition.mockImplementationOnce((found, failed) =>
+    failed({ code: 2 }),
+  );
+  await locate();
+  expect(screen.getByText(/^Your location was not found/)).toBeTruthy();
 
   Geolocation.getCurrentPosition.mockImplementationOnce(found =>
     found({ coords: { latitude: 35, longitude: 129 } }),

@@ -50,10 +50,14 @@ export const useBargains = (wanted, picked) => {
     },
   );
 
+  const list = picked ? atPin : inView;
   return {
     search,
     pins,
-    list: picked ? atPin : inView,
+    list: {
+      ...list,
+      refetch: () => Promise.all([list.refetch(), pins.refetch()]),
+    },
     lastViewed: search !== wanted,
   };
 };
