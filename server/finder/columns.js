@@ -2,7 +2,7 @@
 // columns with their indexes in one block of bytes. A server uses the block as it
 // was stored. Unknown is NaN, which no range contains.
 import { PROPERTY_TYPES } from '../../domain/fields.js';
-import { fillIndex, indexLayout } from './rangeIndex.js';
+import { fillIndex, indexedColumn } from './rangeIndex.js';
 import { flipRow, wordsFor } from './rowSets.js';
 
 export const dongNumber = code => Number(code.slice(5));
@@ -32,16 +32,6 @@ const NO_AREA_TYPES = [{}];
 // The order of rows, and of results.
 export const largestFirst = (a, b) =>
   (b.households || 0) - (a.households || 0) || a.id - b.id;
-
-// `allot` gives an array of a kind and a length.
-export const indexedColumn = (Values, rowCount, allot) => {
-  const { marks, order } = indexLayout(rowCount);
-  return {
-    values: allot(Values, rowCount),
-    marks: allot(...marks),
-    order: allot(...order),
-  };
-};
 
 // `lastRows` is the set of rows that end a complex.
 const layOut = (rowCount, allot) => ({

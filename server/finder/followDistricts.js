@@ -7,9 +7,9 @@ import {
 import { Mutex } from 'async-mutex';
 import { areaTypeOf } from '../../domain/area.js';
 import { districtsOf } from '../prices/regionScope.js';
-import { indexedColumn, unpackRows } from './columns.js';
+import { unpackRows } from './columns.js';
 import { followRooms } from './followRooms.js';
-import { fillIndex } from './rangeIndex.js';
+import { fillIndex, indexedColumn } from './rangeIndex.js';
 import { roomsOf } from './rooms.js';
 
 const IDLE_MS = 250;

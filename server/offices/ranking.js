@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { invalidInput } from '../http/errors.js';
 import { pageOf, readCursor } from '../http/paging.js';
 import { askedRegion, isWithin } from '../prices/regionScope.js';
 import { listingCountOn } from './listingCount.js';
@@ -13,6 +14,9 @@ const SCORES = {
 
 export const rankOffices = async ({ db, clock }, query) => {
   const region = await askedRegion(db, query.dongCode);
+  if (region.level === 'province') {
+    throw invalidInput({ dongCode: 'Give a dong or a district' });
+  }
   const after = readCursor(query.cursor, ['integer', 'integer']);
   const score = sql`cast(${SCORES[query.sort](clock)} as bigint)`;
   const serving = db
@@ -22,7 +26,8 @@ export const rankOffices = async ({ db, clock }, query) => {
   const rows = await selectOffices(db, clock)
     .select(score.as('score'))
     .where('offices.id', 'in', serving)
-    .where('offices.verified', '=', 1)
+    // With "= 1", SQLite would walk the index of all verified offices.
+    .where('offices.verified', '!=', 0)
     .$if(Boolean(after), offices =>
       offices.where(sql`(-${score}, offices.id) > (${-after[0]}, ${after[1]})`),
     )

@@ -53,3 +53,8 @@ test('a district lists each of its offices once', async () => {
     'blank',
   ]);
 });
+
+test('a province is too wide to rank', async () => {
+  const { body } = await server.call('GET /offices?dongCode=1100000000');
+  assert.deepEqual(Object.keys(body.fields), ['dongCode']);
+});

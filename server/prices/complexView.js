@@ -30,6 +30,7 @@ export const complexView = async ({ db, clock }, id) => {
   return {
     ...complex,
     period,
+    incompleteFrom: incompleteFrom(clock.today()),
     areaTypes: areaTypeFigures(historyOf(id), period).map(
       ({ areaCm2, ...figures }) => ({
         ...figures,
