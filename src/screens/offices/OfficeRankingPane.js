@@ -7,6 +7,7 @@ import {
   Card,
   ChoiceChips,
   EmptyState,
+  Note,
   PagedList,
 } from '../../components';
 import { RegionPicker } from '../../components/region';
@@ -89,6 +90,7 @@ const OfficeRankingPane = () => {
       renderItem={({ item, index }) => (
         <RankedOffice office={item} place={index + 1} sort={sort} />
       )}
+      footer={query.items.length > 0 && <Note>{t('offices.note')}</Note>}
       empty={
         <EmptyState
           icon="business-outline"

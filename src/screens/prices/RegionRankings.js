@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
@@ -8,7 +9,9 @@ import {
   Touchable,
 } from '../../components';
 import { useFormat } from '../../hooks';
+import { floorText } from '../listing/listingText';
 import RankedRow from './RankedRow';
+import Rule from './Rule';
 import { joinFacts, useFigureText } from './useFigureText';
 
 const ICONS = {
@@ -31,17 +34,22 @@ const Ranking = ({ name, entries, period, onOpen }) => {
       return { figure: text.deals(entry.saleCount) };
     }
     if (name === 'biggestRise') {
-      const change = [entry.earlierPriceKrw, entry.priceKrw].map(format.won);
+      const change = [
+        [entry.earlierPriceKrw, entry.earlierSaleCount],
+        [entry.priceKrw, entry.saleCount],
+      ].map(([price, count]) => `${format.won(price)} (${text.deals(count)})`);
       return {
         figure: `+${entry.risePct.toFixed(1)}%`,
-        detail: joinFacts([format.m2(entry.areaType), change.join(' → ')]),
+        size: format.m2(entry.areaType),
+        detail: change.join(' → '),
       };
     }
     return {
       figure: format.won(entry.priceKrw),
+      size: format.m2(entry.areaM2),
       detail: joinFacts([
-        format.m2(entry.areaM2),
         format.date(entry.dealDate),
+        entry.floor && floorText(t, entry.floor),
         entry.direct && t('prices.direct'),
       ]),
     };
@@ -62,19 +70,21 @@ const Ranking = ({ name, entries, period, onOpen }) => {
     >
       <Card>
         {entries.map((entry, index) => {
-          const { figure, detail } = describe(entry);
+          const { figure, size, detail } = describe(entry);
           return (
-            <Touchable
-              key={entry.complexId}
-              onPress={() => onOpen(entry.complexId, entry.areaType)}
-            >
-              <RankedRow
-                place={index + 1}
-                title={entry.complexName}
-                figure={figure}
-                details={[entry.regionName, detail]}
-              />
-            </Touchable>
+            <Fragment key={entry.complexId}>
+              {index > 0 && <Rule />}
+              <Touchable
+                onPress={() => onOpen(entry.complexId, entry.areaType)}
+              >
+                <RankedRow
+                  place={index + 1}
+                  title={entry.complexName}
+                  figure={figure}
+                  details={[joinFacts([entry.regionName, size]), detail]}
+                />
+              </Touchable>
+            </Fragment>
           );
         })}
         {entries.length === 0 && (

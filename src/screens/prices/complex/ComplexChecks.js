@@ -2,19 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, MenuRow } from '../../../components';
 
-const ComplexChecks = ({ complex: { type, regionName, lot }, unit }) => {
+// An average is shown in whole 만 원.
+const asShown = priceKrw => priceKrw - (priceKrw % 10_000);
+
+const ComplexChecks = ({ complex, unit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { type, dongCode, regionName, lot } = complex;
   const area = unit && { areaM2: unit.areaM2 };
-  const price = unit?.priceKrw && { priceKrw: unit.priceKrw };
+  const home = {
+    type,
+    ...area,
+    ...(dongCode && { dongCode }),
+    ...(unit?.priceKrw && { priceKrw: asShown(unit.priceKrw) }),
+  };
   return (
     <Card>
       <MenuRow
         icon="calculator"
         title={t('prices.complex.calculate')}
-        onPress={() =>
-          navigation.navigate('Calculator', { type, ...area, ...price })
-        }
+        onPress={() => navigation.navigate('Calculator', home)}
       />
       {/* Officetels have no assessed price to check against. */}
       {type !== 'officetel' && (

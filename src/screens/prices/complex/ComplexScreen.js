@@ -15,7 +15,8 @@ import {
 import DealRow from '../../../components/charts/DealRow';
 import { useApiQuery, useFormat, usePagedQuery } from '../../../hooks';
 import { fetchComplex, fetchComplexDeals } from '../../../services/complexes';
-import { useFigureText } from '../useFigureText';
+import Rule from '../Rule';
+import { joinFacts, useFigureText } from '../useFigureText';
 import AreaTypePrices from './AreaTypePrices';
 import ComplexChecks from './ComplexChecks';
 import { ListingsPreview, ListingsSheet } from './ComplexListings';
@@ -73,7 +74,12 @@ const ComplexView = ({ complex, firstType }) => {
       <Section
         icon="receipt"
         title={t('prices.complex.deals')}
-        caption={unit && format.area(unit.areaM2)}
+        caption={joinFacts([
+          unit && format.m2(unit.areaType),
+          t('prices.complex.incomplete', {
+            date: format.date(complex.incompleteFrom),
+          }),
+        ])}
       >
         <ChoiceChips
           label={t('prices.complex.deals')}
@@ -94,6 +100,7 @@ const ComplexView = ({ complex, firstType }) => {
         query={deals}
         header={header}
         renderItem={renderDeal}
+        ItemSeparatorComponent={Rule}
         empty={<EmptyState compact title={t('prices.complex.noDeals')} />}
       />
       <ListingsSheet

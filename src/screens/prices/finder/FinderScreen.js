@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { savedFilterForm } from '../../../../domain/finder';
 import {
   Body,
@@ -14,7 +14,7 @@ import {
   Screen,
   Segments,
 } from '../../../components';
-import { space } from '../../../constants/theme';
+import { space, themedStyles } from '../../../constants/theme';
 import {
   useDebounced,
   useForm,
@@ -41,6 +41,7 @@ const conditionsForm = savedFilterForm.omit(['name']);
 const Finder = ({ navigation, start, filters }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const styles = useStyles();
   const offline = useOffline();
   const { regionCode, type } = useLastRegion();
   const [view, setView] = useState(start ? 'list' : 'conditions');
@@ -61,11 +62,13 @@ const Finder = ({ navigation, start, filters }) => {
     ['finder', conditions],
     call => findComplexes(conditions, call),
     {
-      enabled: form.isValid,
+      enabled: form.isValid && conditionsForm.isValidSync(conditions),
       placeholderData: editing ? keepPreviousData : undefined,
     },
   );
   const count = form.isValid ? matches.data?.pages[0].count : undefined;
+  // With nothing to pin, the list says what to do next.
+  const showsMap = view === 'map' && count !== 0;
 
   // Submitting wrong conditions shows what is wrong with them.
   const ifValid = action => (form.isValid ? action() : form.submitForm());
@@ -136,14 +139,15 @@ const Finder = ({ navigation, start, filters }) => {
           </Body>
         </Form>
       )}
-      {view === 'list' && (
+      {!editing && !showsMap && (
         <MatchList
           query={matches}
+          conditions={conditions}
           count={count}
           onEdit={() => setView('conditions')}
         />
       )}
-      {view === 'map' && <MatchMap conditions={conditions} />}
+      {showsMap && <MatchMap conditions={conditions} count={count} />}
       {naming && (
         <NameSheet
           title={t('finder.save')}
@@ -175,9 +179,15 @@ const FinderScreen = ({ navigation, route }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+const useStyles = themedStyles(colors => ({
+  controls: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+    backgroundColor: colors.card,
+  },
   save: { paddingHorizontal: space.xs },
-});
+}));
 
 export default FinderScreen;

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText, EmptyState, PagedList } from '../../../components';
 import { useFormat } from '../../../hooks';
+import ConditionsSummary from './ConditionsSummary';
 import MatchCard from './MatchCard';
 
 const renderMatch = ({ item }) => <MatchCard complex={item} />;
 
-const MatchList = ({ query, count, onEdit }) => {
+const MatchList = ({ query, conditions, count, onEdit }) => {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -13,11 +15,14 @@ const MatchList = ({ query, count, onEdit }) => {
       query={query}
       renderItem={renderMatch}
       header={
-        count > 0 && (
-          <AppText variant="strong" color="soft">
-            {t('finder.count', { count, shown: format.count(count) })}
-          </AppText>
-        )
+        <View>
+          {count > 0 && (
+            <AppText variant="strong">
+              {t('finder.count', { count, shown: format.count(count) })}
+            </AppText>
+          )}
+          <ConditionsSummary conditions={conditions} />
+        </View>
       }
       empty={
         <EmptyState

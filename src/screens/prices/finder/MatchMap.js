@@ -14,6 +14,7 @@ import { spacedOut } from './spacedOut';
 
 const WHOLE_WORLD = [-180, -90, 180, 90];
 const MAX_IN_VIEW = 100;
+const CLOSEST_OPENING_ZOOM = 15.5;
 
 const useMatchesIn = (conditions, bbox, options) => {
   const wanted = { ...conditions, bbox: bbox.join(), limit: MAX_IN_VIEW };
@@ -24,7 +25,7 @@ const useMatchesIn = (conditions, bbox, options) => {
   );
 };
 
-const MatchesInView = ({ conditions, camera }) => {
+const MatchesInView = ({ conditions, camera, unplaced }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { bottom } = useSafeAreaInsets();
@@ -42,7 +43,7 @@ const MatchesInView = ({ conditions, camera }) => {
       lat,
       lng,
       label: unit?.priceKrw ? format.won(unit.priceKrw) : undefined,
-      accessibilityLabel: name,
+      caption: name,
       selected: id === chosen?.id,
     };
   });
@@ -51,19 +52,21 @@ const MatchesInView = ({ conditions, camera }) => {
     <>
       <QueryState compact query={query}>
         {({ count }) => (
-          <AppText
-            variant="strong"
-            color="soft"
-            numberOfLines={1}
-            style={styles.count}
-          >
-            {shown.length < count
-              ? t('finder.someInView', {
-                  drawn: shown.length,
-                  total: format.count(count),
-                })
-              : t('finder.allInView', { total: count })}
-          </AppText>
+          <View style={styles.count}>
+            <AppText variant="strong" numberOfLines={1}>
+              {shown.length < count
+                ? t('finder.someInView', {
+                    drawn: shown.length,
+                    total: format.count(count),
+                  })
+                : t('finder.allInView', { total: count })}
+            </AppText>
+            {unplaced > 0 && (
+              <AppText variant="small" color="soft">
+                {t('finder.unplaced', { shown: format.count(unplaced) })}
+              </AppText>
+            )}
+          </View>
         )}
       </QueryState>
       <View style={styles.fill}>
@@ -88,13 +91,18 @@ const MatchesInView = ({ conditions, camera }) => {
 };
 
 // Opens around the largest matches, and then shows those in view.
-const MatchMap = ({ conditions }) => (
+const MatchMap = ({ conditions, count }) => (
   <QueryState query={useMatchesIn(conditions, WHOLE_WORLD)}>
-    {({ items }) => (
+    {({ items, count: placed }) => (
       <MatchesInView
         key={JSON.stringify(conditions)}
         conditions={conditions}
-        camera={items.length ? { bbox: boxAround(items) } : CENTRAL_SEOUL}
+        unplaced={count - placed}
+        camera={
+          items.length
+            ? { bbox: boxAround(items), maxZoom: CLOSEST_OPENING_ZOOM }
+            : CENTRAL_SEOUL
+        }
       />
     )}
   </QueryState>

@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { pyeongToM2 } from '../../../../domain/area';
 import { parseWon } from '../../../../domain/wonText';
 import { Card, Row, Section, useFormField } from '../../../components';
 import InputBox from '../../../components/form/InputBox';
-import { parseNumber } from '../../../components/form/NumberField';
+import {
+  parseNumber,
+  SIGNED_KEYPAD,
+} from '../../../components/form/NumberField';
 import { useTypedNumber } from '../../../components/form/useTypedNumber';
 import RangeSlider from '../../../components/RangeSlider';
+import { useFormat } from '../../../hooks';
 import { STOPS } from './conditions';
 
 // Money is typed in 억 or in millions, and the ratio in percent.
@@ -17,19 +22,26 @@ const shift = (number, zeros) => Number(`${number}e${zeros}`);
 
 const RangeEnd = ({ criterion, end, title }) => {
   const { t, i18n } = useTranslation();
+  const format = useFormat();
   const isMoney = criterion.endsWith('Krw');
   const zeros = isMoney
     ? MONEY_ZEROS[i18n.language]
     : ({ jeonseRatio: RATIO_ZEROS }[criterion] ?? 0);
-  const { inputProps } = useTypedNumber(`criteria.${criterion}.${end}`, {
-    parse: typed => {
-      const number = parseNumber(typed);
-      return isMoney && Number.isNaN(number)
-        ? parseWon(typed)
-        : shift(number, zeros);
+  const { number, inputProps } = useTypedNumber(
+    `criteria.${criterion}.${end}`,
+    {
+      parse: typed => {
+        const bare = parseNumber(typed);
+        return isMoney && Number.isNaN(bare)
+          ? parseWon(typed)
+          : shift(bare, zeros);
+      },
+      write: value => String(shift(value, -zeros)),
     },
-    write: value => String(shift(value, -zeros)),
-  });
+  );
+  const readBack = isMoney
+    ? format.exactWon
+    : { areaPyeong: pyeong => format.m2(pyeongToM2(pyeong)) }[criterion];
   const label = t(`finder.ends.${end}`);
   return (
     <InputBox
@@ -37,7 +49,8 @@ const RangeEnd = ({ criterion, end, title }) => {
       aria-label={`${title} ${label}`}
       placeholder={t('finder.any')}
       unit={t(`finder.units.${criterion}`)}
-      keyboardType="decimal-pad"
+      readBack={number !== null && readBack?.(number)}
+      keyboardType={criterion === 'gapKrw' ? SIGNED_KEYPAD : 'decimal-pad'}
       style={styles.end}
       {...inputProps}
     />

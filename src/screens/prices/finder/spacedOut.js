@@ -1,6 +1,6 @@
 const PIN_WIDTH = 100;
 // In points of longitude: in Korea a degree north is a quarter longer on screen.
-const PIN_HEIGHT = 38;
+const PIN_HEIGHT = 42;
 
 // Leaves out each place whose pin would lie under that of an earlier one.
 export const spacedOut = (places, { bbox: [west, , east], width }) => {
