@@ -50,7 +50,11 @@ const monthCell = cell => {
 const floorCell = cell =>
   isEmptyCell(cell)
     ? NO_FLOOR
-    : wholeCell(cell.replace(/^\((\d+)\)$/, '-$1'), '층', ...FLOOR_RANGE);
+    : wholeCell(
+        cell.replace(/^\((\d+)\)$|^(\d+)-$/, '-$1$2'),
+        '층',
+        ...FLOOR_RANGE,
+      );
 
 // Only the presence of the date matters, so any spelling of one will do.
 const cancellationMark = cell => {

@@ -10,7 +10,7 @@ const COLUMNS_THAT_SUGGEST_A_KIND = 2;
 export const headingKey = text =>
   text
     .normalize('NFKC')
-    .replace(/[\s\p{Cf}_"]/gu, '')
+    .replace(/[\s\p{Cf}_"-]/gu, '')
     .toLowerCase();
 
 const headRows = async scan => {
