@@ -1,4 +1,5 @@
 // What the listing form shows while an agent fills it in.
+import { sql } from 'kysely';
 import { toCm2, toM2 } from '../../domain/area.js';
 import { MAX_AREA_M2, MIN_AREA_M2 } from '../../domain/fields.js';
 import { computeFigures } from '../figures/computeFigures.js';
@@ -7,6 +8,7 @@ import { notFound } from '../http/errors.js';
 import { complexExists } from './listingReads.js';
 
 const MOST_AREAS = 12;
+const DEALS_READ = 500;
 
 const requireComplex = async (db, id) => {
   if (!(await complexExists(db, id))) {
@@ -14,16 +16,23 @@ const requireComplex = async (db, id) => {
   }
 };
 
-// The most traded exact areas, smallest first.
+// The most traded areas, to a hundredth of a m² as they are shown, smallest first.
 export const knownAreas = async (db, complexId) => {
   await requireComplex(db, complexId);
-  const rows = await db
+  // In the index's own order: the newest sales, then the newest leases.
+  const recent = db
     .selectFrom('deals')
-    .select(({ fn }) => ['areaCm2', fn.countAll().as('dealCount')])
+    .select(sql`"areaCm2" / 100 * 100`.as('areaCm2'))
     .where('complexId', '=', complexId)
     .where('cancelled', '=', 0)
-    .where('areaCm2', '>=', toCm2(MIN_AREA_M2))
-    .where('areaCm2', '<=', toCm2(MAX_AREA_M2))
+    .where('deals.areaCm2', '>=', toCm2(MIN_AREA_M2))
+    .where('deals.areaCm2', '<=', toCm2(MAX_AREA_M2))
+    .orderBy('kind', 'desc')
+    .orderBy('dealDate', 'desc')
+    .limit(DEALS_READ);
+  const rows = await db
+    .selectFrom(recent.as('recent'))
+    .select(({ fn }) => ['areaCm2', fn.countAll().as('dealCount')])
     .groupBy('areaCm2')
     .orderBy('dealCount', 'desc')
     .orderBy('areaCm2')

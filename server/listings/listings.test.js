@@ -128,7 +128,7 @@ test('status only moves forward, and only by the office itself', async t => {
 });
 
 test('guests page through public listings, and an agent sees all of their own', async t => {
-  const { as, ids, post, edit, agent, office, complex, operator } =
+  const { as, ids, post, edit, agent, seeker, office, complex, operator } =
     await start(t);
   const [first, closed, hidden, last] = [
     await done(post()),
@@ -148,14 +148,22 @@ test('guests page through public listings, and an agent sees all of their own', 
   const { next } = await done(as(GUEST, `${ofOffice}&limit=1`));
   assert.deepEqual(await ids(GUEST, `${ofOffice}&cursor=${next}`), [first.id]);
   assert.equal((await ids(agent, 'GET /listings')).length, 4);
-  assert.equal(await outcome(as(GUEST, 'GET /listings')), '401 sign_in_needed');
+  assert.deepEqual(await ids(GUEST, 'GET /listings'), [last.id, first.id]);
+  assert.equal(
+    await outcome(as({ token: 'ended' }, 'GET /listings')),
+    '401 sign_in_needed',
+  );
+  assert.equal(
+    await outcome(as(seeker, 'GET /listings?status=active')),
+    '403 forbidden',
+  );
 
   const found = query =>
     ids(operator, `GET /operator/listings?${encodeURI(query)}`);
   assert.deepEqual(await found('hidden=true'), [hidden.id]);
   assert.deepEqual(await found(`q=${closed.id}`), [closed.id]);
   assert.equal((await found('q=마을')).length, 4);
-  assert.equal((await found('q=공인중개사')).length, 4);
+  assert.equal((await found('q=한빛 공인')).length, 4);
   assert.deepEqual(await found('q=_'), []);
   await done(as(operator, `POST /operator/listings/${hidden.id}/unhide`));
   assert.deepEqual(await ids(GUEST, ofOffice), [last.id, hidden.id, first.id]);
@@ -166,11 +174,12 @@ test("the form is given a complex's areas and a typed price's deviation", async 
   const { as, agent, complex } = market;
   await seedDeals(market, complex, [
     { areaM2: 59.97, kind: 'jeonse', priceKrw: 200 * MILLION },
+    { areaM2: 59.9745, kind: 'jeonse', priceKrw: 200 * MILLION },
     { areaM2: 114, cancelled: 1, priceKrw: 900 * MILLION },
   ]);
   const areas = await done(as(agent, `GET /complexes/${complex.id}/areas`));
   assert.deepEqual(areas.items, [
-    { areaM2: 59.97, dealCount: 1 },
+    { areaM2: 59.97, dealCount: 2 },
     { areaM2: 84, dealCount: 3 },
   ]);
   const typed = 'GET /listings/reference?areaM2=84.5&priceKrw=550000000';

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { logAction } from '../accounts/operatorLog.js';
 import { pageQuery } from '../http/paging.js';
 import { fields, id, idParams, shortText } from '../http/schemas.js';
-import { containsText } from '../offices/listQueries.js';
+import { searchOffices } from '../offices/officeSearch.js';
 import { inTurn } from '../offices/turn.js';
+import { complexSearch } from '../search/complexSearch.js';
 import { updateListing } from './listingChanges.js';
 import {
   pageOfListings,
@@ -11,31 +12,31 @@ import {
   selectListingsWith,
 } from './listingReads.js';
 
-// Names are searched in their own tables, which are far smaller than listings.
-const idsByName = (db, table, column, text) =>
-  db
-    .selectFrom('listings')
-    .select('id')
-    .where(
-      column,
-      'in',
-      db
-        .selectFrom(table)
-        .select(`${table}.id`)
-        .where(containsText(sql.ref('name'), text)),
-    );
-
-const idsMatching = (db, text) =>
-  idsByName(db, 'complexes', 'complexId', text)
-    .unionAll(idsByName(db, 'offices', 'officeId', text))
-    .$if(/^\d{1,15}$/.test(text.trim()), named =>
-      named.unionAll(
-        db.selectFrom('listings').select('id').where('id', '=', Number(text)),
-      ),
-    );
+// A search covers this many complexes, and as many offices.
+const BEST_MATCHES = 10;
 
 export const operatorRoutes = async app => {
   const { db, clock } = app;
+  const searchComplexes = complexSearch(app);
+
+  const idsMatching = async q => {
+    const typedId = /^#?(\d{1,15})$/.exec(q.trim())?.[1];
+    if (typedId) {
+      return [Number(typedId)];
+    }
+    const limit = BEST_MATCHES;
+    const complexes = await searchComplexes({ q, limit });
+    const offices = await searchOffices(db.selectFrom('offices'), q, { limit });
+    // No row has the id 0, which keeps a list from being empty.
+    const idsWith = (column, records) =>
+      db
+        .selectFrom('listings')
+        .select('id')
+        .where(column, 'in', [0, ...records.map(record => record.id)]);
+    return idsWith('complexId', complexes).unionAll(
+      idsWith('officeId', offices),
+    );
+  };
 
   const setHidden = (hiddenByOperator, action, summary) => ({
     config: { access: 'operator' },
@@ -57,7 +58,7 @@ export const operatorRoutes = async app => {
     {
       config: { access: 'operator' },
       schema: {
-        summary: 'Listings in any state, by id, complex name or office name',
+        summary: 'Listings in any state, by id, complex or office',
         querystring: fields({
           q: shortText,
           officeId: id,
@@ -66,16 +67,17 @@ export const operatorRoutes = async app => {
         }),
       },
     },
-    ({ query }) => {
+    async ({ query }) => {
       const { q, officeId, hidden } = query;
+      const found = q?.trim() && (await idsMatching(q));
       return pageOfListings(
         selectListingsWith(db, { officeId })
           .$if(hidden !== undefined, listings =>
             // A literal, so that the index of hidden listings applies.
             listings.where('hiddenByOperator', '=', sql.lit(Number(hidden))),
           )
-          .$if(Boolean(q), listings =>
-            listings.where('listings.id', 'in', idsMatching(db, q)),
+          .$if(Boolean(found), listings =>
+            listings.where('listings.id', 'in', found),
           ),
         query,
       );

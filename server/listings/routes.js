@@ -22,12 +22,21 @@ import { checkListings } from './listingCheck.js';
 import { pageOfListings, selectListingsWith } from './listingReads.js';
 import { operatorRoutes } from './operatorRoutes.js';
 
-const callersOfficeId = async request => {
-  await identify(request);
-  if (!request.user?.officeId) {
-    throw request.tokenHash ? forbidden() : signInNeeded();
+// The caller's office, where the call is for its own listings.
+const ownOfficeId = async request => {
+  const { officeId, complexId, status } = request.query;
+  if (officeId || complexId) {
+    return null;
   }
-  return request.user.officeId;
+  await identify(request);
+  // An agent whose session has ended must not take others' listings for theirs.
+  if (!request.tokenHash && (status || request.headers.authorization)) {
+    throw signInNeeded();
+  }
+  if (status && !request.user?.officeId) {
+    throw forbidden();
+  }
+  return request.user?.officeId;
 };
 
 export default async app => {
@@ -40,7 +49,7 @@ export default async app => {
       config: { access: 'guest' },
       schema: {
         summary:
-          "An office's or a complex's public listings; with neither, all of the calling agent's",
+          'Public listings; an agent who names no office or complex gets all of their own',
         querystring: fields({
           officeId: id,
           complexId: id,
@@ -51,13 +60,14 @@ export default async app => {
     },
     async (request, reply) => {
       const { officeId, complexId, status } = request.query;
-      if (officeId || complexId) {
-        const wanted = selectListingsWith(db, { officeId, complexId, status });
-        return pageOfListings(wanted.where(isPublic(clock)), request.query);
-      }
+      const ownId = await ownOfficeId(request);
       reply.header('cache-control', 'no-store');
-      const own = { officeId: await callersOfficeId(request), status };
-      return pageOfListings(selectListingsWith(db, own), request.query);
+      const wanted = ownId
+        ? selectListingsWith(db, { officeId: ownId, status })
+        : selectListingsWith(db, { officeId, complexId, status }).where(
+            isPublic(clock),
+          );
+      return pageOfListings(wanted, request.query);
     },
   );
 

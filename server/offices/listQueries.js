@@ -29,7 +29,11 @@ export const pageByRank = async (query, rank, idColumn, { limit, cursor }) => {
   return pageOf(rows, limit, row => [row.rank, row.id]);
 };
 
-export const containsText = (expression, text) => {
-  const literal = text.normalize('NFC').trim().replace(/[!%_]/g, '!$&');
-  return sql`lower(${expression}) like lower(${`%${literal}%`}) escape '!'`;
+// Fills out a page that a narrow query chose, with the rows of a wide one.
+export const rowsInOrderOf = async (chosen, query, idColumn) => {
+  const ids = chosen.map(row => row.id);
+  const rows = ids.length
+    ? await query.where(idColumn, 'in', ids).execute()
+    : [];
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 };

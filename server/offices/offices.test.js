@@ -7,7 +7,7 @@ import {
   outcome,
   seedMarket,
 } from '../testing/seedMarket.js';
-import { seedUser } from '../testing/seedPeople.js';
+import { seedOffice, seedUser } from '../testing/seedPeople.js';
 import { CHEONGUN } from '../testing/seedPlaces.js';
 import { startTestServer } from '../testing/testServer.js';
 import recountAged from './daily.js';
@@ -167,6 +167,24 @@ test('the operator finds and corrects offices, and each change is logged', async
     log.map(entry => entry.action),
     ['correctOffice', 'rejectOffice', 'verifyOffice', 'revokeOffice'],
   );
+});
+
+test('a search pages through namesakes, whatever their spaces and case', async t => {
+  const market = await start(t);
+  const { as, operator } = market;
+  const wanted = [];
+  for (const name of ['SK뷰 공인', 'sk 뷰공인', 'SK뷰부동산']) {
+    wanted.push((await seedOffice(market, { name })).id);
+  }
+  await seedOffice(market, { name: 'SK뷰', verified: false });
+  const search = encodeURI('/operator/offices?state=verified&q=Sk뷰&limit=1');
+  const found = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await done(as(operator, `GET ${search}&cursor=${cursor}`));
+    found.push(page.items[0].id);
+    cursor = page.next;
+  }
+  assert.deepEqual(found, wanted);
 });
 
 test('listingCount follows changes and passing days, with or without the daily job', async t => {

@@ -40,7 +40,7 @@ export const operatorRoutes = async app => {
     {
       config: { access: 'operator' },
       schema: {
-        summary: 'Offices by state, name or registration number',
+        summary: 'Offices by state, and the start of their name or number',
         querystring: fields({
           state: oneOf(['pending', 'verified', 'rejected', 'revoked']),
           q: shortText,

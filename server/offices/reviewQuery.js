@@ -1,13 +1,10 @@
 // Offices as the operator sees them.
 import { sql } from 'kysely';
-import { tidyRegistrationNo } from '../../domain/office.js';
 import { notFound } from '../http/errors.js';
-import { containsText, pageById } from './listQueries.js';
+import { pageOf, readCursor } from '../http/paging.js';
+import { pageById, rowsInOrderOf } from './listQueries.js';
 import { ownerView, presentOffices, selectOffices } from './officeQuery.js';
-
-// Spelled as in the index verifiedOfficesByNumber.
-const numberOf = table =>
-  sql`replace(${sql.ref(`${table}.registrationNo`)}, '-', '')`;
+import { numberOf, searchOffices } from './officeSearch.js';
 
 const selectForReview = (db, clock) =>
   selectOffices(db, clock)
@@ -40,29 +37,38 @@ export const readForReview = async (db, clock, id) => {
   return office;
 };
 
+// Nearly all offices are verified, so that state is spelled to avoid the index
+// officesByState, which SQLite would prefer to a search's.
 const inState = state => where =>
-  where.and([
-    where('offices.verified', '=', Number(state === 'verified')),
-    ['rejected', 'revoked'].includes(state)
-      ? where('offices.refusal', '=', state)
-      : where('offices.refusal', 'is', null),
-  ]);
+  state === 'verified'
+    ? where('offices.verified', '!=', 0)
+    : where('offices.verified', '=', 0).and(
+        state === 'pending'
+          ? where('offices.refusal', 'is', null)
+          : where('offices.refusal', '=', state),
+      );
 
-const namedOrNumbered = text => where => {
-  const number = tidyRegistrationNo(text).replaceAll('-', '');
-  return where.or([
-    containsText(sql.ref('offices.name'), text),
-    containsText(numberOf('offices'), number || text),
-  ]);
+const withState = (offices, state) =>
+  state ? offices.where(inState(state)) : offices;
+
+const pageOfMatches = async (db, clock, { state, q, limit, cursor }) => {
+  const matches = await searchOffices(
+    withState(db.selectFrom('offices'), state),
+    q,
+    { limit: limit + 1, after: readCursor(cursor, ['string', 'integer']) },
+  );
+  const { items, next } = pageOf(matches, limit, ({ key, id }) => [key, id]);
+  const offices = selectForReview(db, clock);
+  return { items: await rowsInOrderOf(items, offices, 'offices.id'), next };
 };
 
-export const listForReview = async (db, clock, { state, q, ...paging }) => {
-  const { items, next } = await pageById(
-    selectForReview(db, clock)
-      .$if(Boolean(state), offices => offices.where(inState(state)))
-      .$if(Boolean(q), offices => offices.where(namedOrNumbered(q))),
-    'offices.id',
-    paging,
-  );
+export const listForReview = async (db, clock, query) => {
+  const { items, next } = query.q
+    ? await pageOfMatches(db, clock, query)
+    : await pageById(
+        withState(selectForReview(db, clock), query.state),
+        'offices.id',
+        query,
+      );
   return { items: await presentOffices(db, items, operatorView), next };
 };

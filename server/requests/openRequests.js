@@ -1,10 +1,13 @@
 // Requests as an agent sees them, and the office's listings against one.
 import { sql } from 'kysely';
-import { isOnOffer, presentListing } from '../figures/listingQuery.js';
+import {
+  isOnOffer,
+  presentListing,
+  selectListings,
+} from '../figures/listingQuery.js';
 import { officeNotVerified } from '../http/errors.js';
-import { selectListingsWith } from '../listings/listingReads.js';
 import { requestDongs } from '../offices/dongSets.js';
-import { pageById, pageByRank } from '../offices/listQueries.js';
+import { pageById, pageByRank, rowsInOrderOf } from '../offices/listQueries.js';
 import {
   conditionsView,
   findLocalRequest,
@@ -65,8 +68,12 @@ export const listCandidates = async (db, clock, agent, requestId, paging) => {
   requireOpen(clock, wanted);
   const misses = missesOf(wanted);
   const { items, next } = await pageByRank(
-    selectListingsWith(db, { officeId: agent.officeId, status: 'active' })
-      .select(misses.map(([name, missed]) => missed.as(`${name}Missed`)))
+    db
+      .selectFrom('listings')
+      .innerJoin('complexes', 'complexes.id', 'listings.complexId')
+      .select('listings.id')
+      .where('officeId', '=', agent.officeId)
+      .where('status', '=', 'active')
       .where(isOnOffer(clock)),
     sql.join(
       misses.map(([, missed]) => missed),
@@ -75,7 +82,14 @@ export const listCandidates = async (db, clock, agent, requestId, paging) => {
     'listings.id',
     paging,
   );
-  const candidates = items.map(row => ({
+  const rows = await rowsInOrderOf(
+    items,
+    selectListings(db).select(
+      misses.map(([name, missed]) => missed.as(`${name}Missed`)),
+    ),
+    'listings.id',
+  );
+  const candidates = rows.map(row => ({
     ...presentListing(row),
     mismatches: misses.flatMap(([name]) => (row[`${name}Missed`] ? name : [])),
   }));

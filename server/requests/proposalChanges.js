@@ -60,10 +60,8 @@ const spendOnlyAnswer = (trx, requestId, officeId) =>
 export const sendProposal = async (trx, clock, agent, form) => {
   const { requestId, listingId, message } = form;
   const officeId = await takeTurnAsVerifiedAgent(trx, agent.id);
-  requireOpen(
-    clock,
-    await findLocalRequest(trx, { id: agent.id, officeId }, requestId),
-  );
+  const sender = { id: agent.id, officeId };
+  requireOpen(clock, await findLocalRequest(trx, sender, requestId));
   await requireActiveListing(trx, clock, officeId, listingId);
   await spendOnlyAnswer(trx, requestId, officeId);
   const { id } = await trx
@@ -78,7 +76,7 @@ export const sendProposal = async (trx, clock, agent, form) => {
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return readProposal(trx, clock, id);
+  return readProposal(trx, clock, sender, id);
 };
 
 // Repeating an answer changes nothing, so a retry succeeds.

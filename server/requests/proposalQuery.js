@@ -76,9 +76,14 @@ export const presentProposals = async (db, clock, rows) => {
   });
 };
 
-export const readProposal = async (db, clock, id) => {
-  const row = await findProposal(selectProposals(db, clock), id);
-  const [proposal] = await presentProposals(db, clock, [row]);
+// One that the user received, or that their office sent.
+export const readProposal = async (db, clock, user, id) => {
+  const theirs = selectProposals(db, clock).where(where =>
+    where('userId', '=', user.id).or('officeId', '=', user.officeId),
+  );
+  const [proposal] = await presentProposals(db, clock, [
+    await findProposal(theirs, id),
+  ]);
   return proposal;
 };
 

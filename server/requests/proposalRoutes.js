@@ -7,7 +7,7 @@ import {
   sendProposal,
   withdrawProposal,
 } from './proposalChanges.js';
-import { listProposals } from './proposalQuery.js';
+import { listProposals, readProposal } from './proposalQuery.js';
 
 export const proposalRoutes = async app => {
   const { db, clock } = app;
@@ -41,6 +41,15 @@ export const proposalRoutes = async app => {
         sendProposal(trx, clock, request.user, request.body),
       );
     },
+  );
+
+  app.get(
+    '/proposals/:id',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'A proposal received or sent', params: idParams },
+    },
+    ({ user, params }) => readProposal(db, clock, user, params.id),
   );
 
   app.put(

@@ -125,6 +125,7 @@ test("agents see their own dongs' requests, and nothing of who asked", async t =
     open,
     proposal,
     await done(as(agent, 'GET /proposals')),
+    await done(as(agent, `GET /proposals/${proposal.id}`)),
   ]);
   for (const secret of [seeker.email, seeker.id, seeker.displayName]) {
     assert.ok(!seen.includes(secret));
@@ -145,6 +146,9 @@ test("agents see their own dongs' requests, and nothing of who asked", async t =
     [],
   );
   assert.deepEqual(await ids(stranger, 'GET /proposals?scope=sent'), []);
+  const one = `GET /proposals/${proposal.id}`;
+  assert.equal((await done(as(seeker, one))).status, 'accepted');
+  assert.equal(await outcome(as(stranger, one)), '404 not_found');
   for (const method of ['GET', 'PUT', 'DELETE']) {
     assert.equal(
       await outcome(as(stranger, `${method} /requests/${far.id}`)),

@@ -34,11 +34,13 @@ export const up = async db => {
     .on('listings')
     .columns(['complexId', 'id'])
     .execute();
-  // An office's public listings are counted from this index alone.
+  // An office's listings are counted, checked for duplicates and matched with a
+  // request from this index alone.
   await db.schema
     .createIndex('listingsByOffice')
     .on('listings')
     .columns(['officeId', 'id', 'status', 'hiddenByOperator', 'updatedAt'])
+    .columns(['complexId', 'dealType', 'areaCm2', 'floor', 'rooms', 'priceKrw'])
     .execute();
   await db.schema
     .createIndex('hiddenListings')
