@@ -55,7 +55,8 @@ const missingFrom = (record, names, kind) => {
   return items.length > 0 && { kind, level: 'caution', items };
 };
 
-const LEVELS = ['danger', 'caution', 'info'];
+export const seriousness = warning =>
+  ['info', 'caution', 'danger'].indexOf(warning?.level);
 
 export const listingWarnings = (listing, { today, office, duplicateId }) =>
   [
@@ -73,4 +74,4 @@ export const listingWarnings = (listing, { today, office, duplicateId }) =>
       },
   ]
     .filter(Boolean)
-    .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level));
+    .sort((a, b) => seriousness(b) - seriousness(a));

@@ -34,8 +34,8 @@ test('acceptance 9: a request gets a proposal, and accepting it makes the reques
   await pickDong(seeker, CHEONGUN);
   await button(seeker, 'Done (1/10)').click();
   await field(seeker, 'Highest budget').fill('5억');
-  await field(seeker, 'Smallest exclusive area').fill('59');
-  await field(seeker, 'Largest exclusive area').fill('85');
+  await seeker.getByRole('radio', { name: '30s' }).click();
+  await field(seeker, 'Min. exclusive area').fill('59');
   await field(seeker, 'Memo (optional)').fill('<b>Near a school</b>');
   await button(seeker, 'Send request').click();
   await text(seeker, 'No proposals').waitFor();
@@ -119,4 +119,39 @@ test('an agent withdraws a proposal, and is offered no second one', async t => {
   await button(page, 'Open requests').click();
   await text(page, 'You have answered this request').waitFor();
   assert.equal(await button(page, 'Propose a listing').count(), 0);
+});
+
+test('a guest signs in to send the request that they typed, and a double tap sends one', async t => {
+  const market = await start(t);
+  const account = { email: 'guest@example.com', password: 'a long password' };
+  const user = await done(
+    market.as({}, 'POST /auth/signup', { ...account, displayName: '손님' }),
+  );
+  const page = await openApp(t, market, { path: 'requests/new' });
+  await regionButton(page, 'Region').click();
+  await pickDong(page, CHEONGUN);
+  await button(page, 'Done (1/10)').click();
+  await page.getByRole('radio', { name: 'Monthly rent' }).click();
+  await field(page, 'Highest budget').fill('120만');
+  await page.getByRole('radio', { name: 'Any size' }).click();
+  await button(page, 'Send request').dblclick();
+  await field(page, 'Email').fill(account.email);
+  await field(page, 'Password').fill(account.password);
+  await button(page, 'Sign in').last().click();
+  await text(page, 'Up to ₩1.2M a month').waitFor();
+  assert.equal((await market.ids(user, 'GET /requests')).length, 1);
+});
+
+test('accepting a proposal that was just withdrawn takes it off the screen', async t => {
+  const market = await start(t);
+  const { id, agent } = await market.rivalProposal(await done(market.ask()));
+  const page = await openApp(t, market, {
+    path: 'agents/requests',
+    user: market.seeker,
+  });
+  await button(page, 'Accept').click();
+  await done(market.as(agent, `DELETE /proposals/${id}`));
+  await confirm(page, 'Accept');
+  await text(page, 'No proposals').waitFor();
+  await text(page, 'Open').waitFor();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PagedList } from '../components';
 import {
   listing,
   office,
@@ -16,7 +17,7 @@ import OpenRequestsScreen from './screens/OpenRequestsScreen';
 import ProposalFormScreen from './screens/ProposalFormScreen';
 import SentProposalsScreen from './screens/SentProposalsScreen';
 
-const renderAsAgent = (Screen, params) =>
+const renderAsAgent = (Screen, params, routes) =>
   renderScreen(Screen, {
     params,
     user: { id: 'agent', role: 'agent', officeId: office.id },
@@ -37,6 +38,7 @@ const renderAsAgent = (Screen, params) =>
       },
       'GET /proposals': pageOf(proposal),
       'POST /proposals': proposal,
+      ...routes,
     },
   });
 
@@ -91,4 +93,47 @@ test("a proposal's message survives choosing the listing again", async () => {
     listingId: 7,
     message: 'Faces south',
   });
+});
+
+test('a price comes back with its deal type', async () => {
+  await renderAsAgent(ListingFormScreen, { listingId: 7 });
+  await press('Monthly rent');
+  await press('Sale');
+  expect(screen.getByLabelText('Asking price')).toHaveDisplayValue(
+    '450,000,000',
+  );
+});
+
+test('the listing check puts the most serious first, from any page', async () => {
+  const pages = [
+    { items: [{ ...listing, warnings: [] }], next: 'older' },
+    pageOf({
+      ...listing,
+      id: 6,
+      warnings: [{ kind: 'hiddenByOperator', level: 'danger' }],
+    }),
+  ];
+  await renderAsAgent(ListingCheckScreen, undefined, {
+    'GET /listings/check': ({ params }) => pages[params.cursor ? 1 : 0],
+  });
+  await screen.findByText('To look at: 1 of 2');
+  expect(
+    screen.UNSAFE_getByType(PagedList).props.query.items.map(({ id }) => id),
+  ).toEqual([6, 7]);
+});
+
+test('an unverified office is not shown the listing form', async () => {
+  await renderAsAgent(ListingFormScreen, undefined, {
+    'GET /offices/mine': { ...office, verified: false, state: 'pending' },
+  });
+  await screen.findByText('Office not verified');
+  expect(screen.queryByText('Post')).toBeNull();
+});
+
+test('a rejected application is shown with its reason, to correct', async () => {
+  await renderAsAgent(OfficeApplicationScreen, undefined, {
+    'GET /offices/mine': { ...office, state: 'rejected', reason: '폐업' },
+  });
+  await screen.findByText('폐업');
+  expect(screen.getByLabelText('Office name')).toHaveDisplayValue(office.name);
 });

@@ -39,7 +39,11 @@ const AdItemFields = ({ startOpen }) => {
         }))}
       />
       <TextField {...item('approvalDate')} {...date} />
-      <TextField {...item('moveInDate')} {...date} />
+      <TextField
+        {...item('moveInDate')}
+        {...date}
+        hint={t('agent.form.moveInHint')}
+      />
       <TextField {...item('parking')} hint={t('agent.form.parkingHint')} />
       <MoneyField {...item('maintenanceFeeKrw')} steps={FEE_STEPS_KRW} />
     </Fold>

@@ -50,18 +50,12 @@ const TypedDeviations = () => {
 
 const PriceFields = () => {
   const { t } = useTranslation();
-  const { values, setValues } = useFormikContext();
-  const { dealType } = values;
+  const { dealType } = useFormikContext().values;
   const monthly = dealType === 'monthly';
-
-  // A sale price carried over would be posted as a month's rent.
-  const changeDealType = next =>
-    next !== dealType &&
-    setValues({ ...values, dealType: next, priceKrw: '', depositKrw: '' });
 
   return (
     <>
-      <DealTypeField onChange={changeDealType} />
+      <DealTypeField amounts={['priceKrw', 'depositKrw']} />
       {monthly && (
         <MoneyField name="depositKrw" label={t('agent.form.deposit')} />
       )}

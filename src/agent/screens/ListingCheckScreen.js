@@ -1,18 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Note } from '../../components';
-import { usePagedQuery } from '../../hooks';
+import { Button, Note, Section } from '../../components';
 import AgentScreen from '../components/AgentScreen';
 import Deviations from '../components/Deviations';
 import ManagedListings from '../components/ManagedListings';
 import WarningNote from '../components/WarningNote';
-import { fetchListingCheck } from '../services/listings';
-
-// It is the same for every listing, so it is said once, above them.
-const concernsOffice = warning => warning.kind === 'officeItemsMissing';
+import { useListingCheck } from '../hooks/useListingCheck';
 
 const Findings = ({ listing }) => {
   const { t } = useTranslation();
-  const warnings = listing.warnings.filter(warning => !concernsOffice(warning));
+  const { warnings } = listing;
   return (
     <>
       {listing.dealType === 'sale' && <Deviations figures={listing} />}
@@ -26,16 +23,42 @@ const Findings = ({ listing }) => {
   );
 };
 
+const Summary = ({ check: { items, officeWarning } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {officeWarning && (
+        <>
+          <WarningNote warning={officeWarning} />
+          <Button
+            compact
+            variant="secondary"
+            title={t('agent.office.title')}
+            onPress={() => navigation.navigate('OfficeApplication')}
+          />
+        </>
+      )}
+      <Section
+        title={t('agent.check.summary', {
+          warned: items.filter(({ warnings }) => warnings.length).length,
+          all: items.length,
+        })}
+        caption={t('agent.check.order')}
+      />
+    </>
+  );
+};
+
 const CheckedListings = () => {
   const { t } = useTranslation();
-  const query = usePagedQuery(['listingCheck'], fetchListingCheck);
-  const officeWarning = query.items[0]?.warnings.find(concernsOffice);
+  const check = useListingCheck();
   return (
     <ManagedListings
-      query={query}
+      query={check}
       Details={Findings}
       emptyTitle={t('agent.check.none')}
-      header={officeWarning && <WarningNote warning={officeWarning} />}
+      header={check.items.length > 0 && <Summary check={check} />}
     />
   );
 };

@@ -115,6 +115,10 @@ const ProposalSteps = ({ requestId }) => {
           icon="home-outline"
           title={t('agent.listings.none.active')}
           message={t('agent.propose.postFirst')}
+          action={{
+            title: t('agent.listings.title'),
+            onPress: () => navigation.navigate('MyListings'),
+          }}
         />
       }
       renderItem={({ item }) => (

@@ -12,10 +12,15 @@ import { usePagedQuery } from '../../hooks';
 import { fetchOwnRequests } from '../../services/requests';
 import OwnRequest from './OwnRequest';
 
+// Nothing is pushed to the phone, so the list looks for proposals while shown.
+const RELOAD_MS = 20_000;
+
 const OwnRequests = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePagedQuery(['ownRequests'], fetchOwnRequests);
+  const query = usePagedQuery(['ownRequests'], fetchOwnRequests, {
+    refetchInterval: RELOAD_MS,
+  });
   const open = query.items.filter(({ status }) => status === 'open');
   const ask = {
     icon: 'add',

@@ -7,7 +7,6 @@ import {
   requestForm,
 } from '../../../domain/request';
 import {
-  AreaField,
   Body,
   ChoiceField,
   Form,
@@ -23,6 +22,7 @@ import { useDiscardGuard, useForm } from '../../hooks';
 import { createRequest } from '../../services/requests';
 import { notify } from '../../stores/overlays';
 import DealTypeField, { RENT_STEPS_KRW } from './DealTypeField';
+import SizeFields from './SizeFields';
 
 const BLANK = {
   dongCodes: [],
@@ -71,7 +71,7 @@ const RequestFormScreen = ({ navigation }) => {
               label: t(`common.propertyType.${value}`),
             }))}
           />
-          <DealTypeField />
+          <DealTypeField amounts={['budgetMin', 'budgetMax']} />
           <MoneyField
             name="budgetMin"
             label={t('requests.form.budgetMin')}
@@ -82,8 +82,7 @@ const RequestFormScreen = ({ navigation }) => {
             label={t('requests.form.budgetMax')}
             {...budget}
           />
-          <AreaField name="areaMin" label={t('requests.form.areaMin')} />
-          <AreaField name="areaMax" label={t('requests.form.areaMax')} />
+          <SizeFields />
           <StepperField
             name="rooms"
             label={t('requests.form.rooms')}
