@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { addMonths } from './dates.js';
 import { bilingual } from './fieldMessages.js';
 import { numberField, REQUIRED } from './fields.js';
 
@@ -12,12 +13,48 @@ export const UPLOAD_LIMIT = bilingual(
   `한 번에 파일 ${MAX_UPLOAD_FILES}개, ${MAX_UPLOAD_GB}GB까지 올릴 수 있어요`,
 );
 
-const NOT_IN_KOREA = bilingual(
-  'The position must be in Korea',
-  '대한민국 안의 좌표를 입력해 주세요',
+export const SERVER_STOPPED = bilingual(
+  'The server stopped before the work was done',
+  '작업이 끝나기 전에 서버가 멈췄어요',
 );
 
-const degrees = max =>
-  numberField().min(0, NOT_IN_KOREA).max(max, NOT_IN_KOREA).required(REQUIRED);
+export const DISK_FULL = bilingual(
+  "The server's disk is full. Free some space and try again",
+  '서버 디스크가 가득 찼어요. 공간을 확보한 뒤 다시 시도해 주세요',
+);
 
-export const positionForm = object({ lat: degrees(90), lng: degrees(180) });
+const degreesInKorea = (min, max) => {
+  const range = bilingual(
+    `In Korea this is ${min} to ${max}`,
+    `대한민국은 ${min}~${max} 사이예요`,
+  );
+  return numberField().min(min, range).max(max, range).required(REQUIRED);
+};
+
+export const positionForm = object({
+  lat: degreesInKorea(33, 39),
+  lng: degreesInKorea(124, 132),
+});
+
+// Map sites copy a position as one line, such as "37.58, 126.97". In Korea the
+// latitude is the smaller number, so either order is clear.
+export const splitPosition = text => {
+  const [lat, lng, ...rest] = (text.match(/-?\d+\.\d+/g) ?? []).sort(
+    (a, b) => a - b,
+  );
+  return lng && rest.length === 0 ? { lat, lng } : null;
+};
+
+// Sorted months as [first, last], or as [month] where one stands alone.
+export const monthSpans = months => {
+  const spans = [];
+  for (const month of months) {
+    const span = spans.at(-1);
+    if (span && addMonths(`${span.at(-1)}-01`, 1).startsWith(month)) {
+      span[1] = month;
+    } else {
+      spans.push([month]);
+    }
+  }
+  return spans;
+};

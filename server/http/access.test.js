@@ -55,7 +55,7 @@ const TABLE = {
     'GET /operator/offices', 'PUT /operator/offices/:id', 'POST /operator/offices/:id/verify',
     'POST /operator/offices/:id/reject', 'POST /operator/offices/:id/revoke',
     'GET /operator/unplaced-complexes', 'PUT /operator/complexes/:id/position',
-    'GET /operator/data-sets', 'GET /operator/jobs',
+    'GET /operator/data-sets', 'GET /operator/jobs', 'GET /operator/uploads/room',
     'GET /operator/loads', 'GET /operator/loads/:id/rejected-rows', 'DELETE /operator/loads/:id',
   ],
 };

@@ -1,109 +1,134 @@
 // An upload's load, or a removal, outlasts its request. Its progress is kept in
 // the store, so that any API process can report it.
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DISK_FULL } from '../../domain/operator.js';
 import { logAction } from '../accounts/operatorLog.js';
+import { isDiskFull } from '../http/errors.js';
+import { INTERRUPTED, noteFailedRefresh } from './failedJobs.js';
 
 const HEARTBEAT_MS = 500;
-const DEAD_AFTER_MS = 90_000;
 const JOBS_SHOWN = 20;
 
-const presentJob = ({
-  filesJson,
-  progressJson,
-  reportJson,
-  aliveAtMs,
-  ...job
-}) => ({
-  ...job,
-  ...(job.state === 'running' &&
-    Date.now() - aliveAtMs > DEAD_AFTER_MS && { state: 'interrupted' }),
-  files: JSON.parse(filesJson),
-  progress: JSON.parse(progressJson),
-  report: JSON.parse(reportJson),
+const presentJob = row => ({
+  id: row.id,
+  task: row.task,
+  state: row.state,
+  error: row.error,
+  startedAt: row.startedAt,
+  files: JSON.parse(row.filesJson),
+  progress: JSON.parse(row.progressJson),
+  report: JSON.parse(row.reportJson),
 });
 
-export const latestJobs = async (db, task) =>
-  (
-    await db
-      .selectFrom('loadJobs')
-      .selectAll()
-      .where('task', '=', task)
-      .orderBy('id', 'desc')
-      .limit(JOBS_SHOWN)
-      .execute()
-  ).map(presentJob);
+const insertJob = ({ db, clock }, task, files) =>
+  db.transaction().execute(async trx => {
+    await logAction(trx, clock, task, { files });
+    return trx
+      .insertInto('loadJobs')
+      .values({
+        task,
+        state: 'running',
+        filesJson: JSON.stringify(files),
+        reportJson: '[]',
+        startedAt: clock.now(),
+        aliveAtMs: Date.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+
+const saveJob = ({ db, clock }, job) =>
+  db.transaction().execute(async trx => {
+    const row = await trx
+      .updateTable('loadJobs')
+      .set({
+        state: job.state,
+        error: job.error,
+        progressJson: JSON.stringify(job.progress),
+        reportJson: JSON.stringify(job.report),
+        aliveAtMs: Date.now(),
+      })
+      .where('id', '=', job.id)
+      .returningAll()
+      .executeTakeFirst();
+    if (row?.state === 'failed') {
+      await noteFailedRefresh(trx, clock, row);
+    }
+  });
 
 const outcomeOf = async (work, options) => {
   try {
-    return { state: 'done', reportJson: JSON.stringify(await work(options)) };
+    await work(options);
+    return { state: 'done', progress: null };
   } catch (error) {
     return options.signal.aborted
-      ? { state: 'interrupted' }
-      : { state: 'failed', error: error.message };
+      ? INTERRUPTED
+      : {
+          state: 'failed',
+          error: isDiskFull(error) ? DISK_FULL : error.message,
+        };
   }
 };
 
-const runJob = async ({ db, log }, id, work, signal) => {
-  let progress = null;
-  let outcome;
-  const onProgress = step => {
-    progress = step;
+const runJob = async (app, job, work, { signal, unsaved }) => {
+  const onProgress = ({ result, ...progress }) => {
+    job.progress = progress;
+    job.report = job.report.concat(result ?? []);
   };
-  outcomeOf(work, { signal, onProgress }).then(result => {
-    outcome = result;
-  });
+  outcomeOf(work, { signal, onProgress }).then(outcome =>
+    Object.assign(job, outcome),
+  );
   // A write that fails, as during a database restart, is made good by the next.
   let over = false;
   while (!over) {
     await sleep(HEARTBEAT_MS);
-    over = Boolean(outcome);
+    over = job.state !== 'running';
     try {
-      await db
-        .updateTable('loadJobs')
-        .set({
-          progressJson: JSON.stringify(progress),
-          aliveAtMs: Date.now(),
-          ...outcome,
-        })
-        .where('id', '=', id)
-        .execute();
+      await saveJob(app, { ...job });
+      unsaved.delete(job.id);
     } catch (error) {
-      log.warn(`Cannot record a load's progress: ${error.message}`);
+      if (!unsaved.has(job.id)) {
+        app.log.warn(`Cannot record a load's progress: ${error.message}`);
+      }
+      unsaved.set(job.id, job);
       over &&= signal.aborted;
     }
   }
 };
 
-// Gives `start(task, files, work)`, which logs the task and answers with its job.
-// `work` gets {signal, onProgress}, and what it returns is the job's report.
-export const jobStarter = app => {
-  const { db, clock } = app;
-  const running = new Map();
-  app.addHook('onClose', async () => {
-    running.forEach(stopper => stopper.abort());
-    await Promise.all(running.keys());
-  });
+export const createJobs = app => {
+  const own = new Map();
+  // On a full disk the store cannot learn how a job ended, but the operator must.
+  const unsaved = new Map();
 
-  return async (task, files, work) => {
-    const row = await db.transaction().execute(async trx => {
-      await logAction(trx, clock, task, { files });
-      return trx
-        .insertInto('loadJobs')
-        .values({
-          task,
-          state: 'running',
-          filesJson: JSON.stringify(files),
-          startedAt: clock.now(),
-          aliveAtMs: Date.now(),
-        })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-    });
-    const stopper = new AbortController();
-    const job = runJob(app, row.id, work, stopper.signal).then(() =>
-      running.delete(job),
-    );
-    running.set(job, stopper);
-    return presentJob(row);
+  return {
+    // Logs the task, and answers with its job. `work` gets {signal, onProgress},
+    // and each `result` in its progress is a line of the job's report.
+    async start(task, files, work) {
+      const job = presentJob(await insertJob(app, task, files));
+      const stopper = new AbortController();
+      const { signal } = stopper;
+      const over = runJob(app, { ...job }, work, { signal, unsaved });
+      own.set(job.id, { stopper, over: over.then(() => own.delete(job.id)) });
+      return job;
+    },
+
+    async latest(task) {
+      const rows = await app.db
+        .selectFrom('loadJobs')
+        .selectAll()
+        .where('task', '=', task)
+        .orderBy('id', 'desc')
+        .limit(JOBS_SHOWN)
+        .execute();
+      return rows.map(row => unsaved.get(row.id) ?? presentJob(row));
+    },
+
+    isOwn: id => own.has(id),
+
+    async stop() {
+      own.forEach(({ stopper }) => stopper.abort());
+      await Promise.all([...own.values()].map(({ over }) => over));
+    },
   };
 };

@@ -39,12 +39,30 @@ const lastFailures = db =>
     )
     .execute();
 
+// A year's prices come as one file, so a load's first row tells its year.
+export const assessedYears = async db => {
+  const loads = await db
+    .selectFrom('loads')
+    .select(({ selectFrom }) =>
+      selectFrom('assessedBuildings')
+        .select('year')
+        .whereRef('loadId', '=', 'loads.id')
+        .limit(1)
+        .as('year'),
+    )
+    .where('kind', '=', 'assessedPrices')
+    .where('state', '=', 'published')
+    .execute();
+  return [...new Set(loads.map(({ year }) => year))].filter(Boolean).sort();
+};
+
 // Every kind of public file, loaded or not.
 export const dataSets = async db => {
   const published = await db
     .selectFrom('loads')
-    .select(({ fn }) => [
+    .select(({ fn, eb, ref }) => [
       'kind',
+      fn.sum(eb('rows', '-', ref('rejected'))).as('rows'),
       fn.countAll().as('fileCount'),
       fn.max('finishedAt').as('lastUpdatedAt'),
     ])
@@ -55,6 +73,7 @@ export const dataSets = async db => {
   return KINDS.map(kind => ({
     kind,
     fileCount: 0,
+    rows: 0,
     lastUpdatedAt: null,
     ...published.find(set => set.kind === kind),
     lastFailure: failures.find(load => load.kind === kind) ?? null,

@@ -13,23 +13,48 @@ import {
   listLoads,
   unplacedComplexes,
 } from '../loader/queries.js';
-import { jobStarter, latestJobs } from './jobs.js';
+import { failDeadJobs } from './failedJobs.js';
+import { createJobs } from './jobs.js';
 import {
+  assessedYears,
   dataSets,
   findLoad,
   loggedActions,
   rejectedRowsCsv,
 } from './queries.js';
+import { checkRoom, removeAbandonedFolders } from './uploadFolders.js';
 import { receiveUpload } from './uploads.js';
+
+const TIDY_EVERY_MS = 5000;
 
 const forOperator = (summary, schema, form) => ({
   config: { access: 'operator', form },
   schema: { summary, ...schema },
 });
 
+// Any process tidies up after one that died: when it starts, and from then on.
+const keepTidy = (app, jobs) => {
+  let tidying;
+  const tidy = () => {
+    // A round that fails is made good by the next.
+    tidying ??= Promise.allSettled([
+      failDeadJobs(app, jobs.isOwn),
+      removeAbandonedFolders(app.settings),
+    ]).then(() => (tidying = undefined));
+  };
+  const timer = setInterval(tidy, TIDY_EVERY_MS).unref();
+  tidy();
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await tidying;
+  });
+};
+
 export default async app => {
   const { db, clock } = app;
-  const startJob = jobStarter(app);
+  const jobs = createJobs(app);
+  app.addHook('onClose', jobs.stop);
+  keepTidy(app, jobs);
   // receiveUpload limits the files' total size.
   await app.register(multipart, {
     limits: { fileSize: Infinity, fieldSize: 1024 },
@@ -67,7 +92,21 @@ export default async app => {
     async (request, reply) => {
       // So that the rest of a refused upload is not read.
       reply.code(202).header('connection', 'close');
-      return receiveUpload(request, startJob);
+      return receiveUpload(request, jobs);
+    },
+  );
+
+  // A browser shows no answer that arrives while it still sends, so it asks first.
+  app.get(
+    '/operator/uploads/room',
+    forOperator('Whether an upload of this size would be taken', {
+      querystring: fields({
+        bytes: { type: 'integer', minimum: 0, default: 0 },
+      }),
+    }),
+    async ({ query }, reply) => {
+      await checkRoom(app.settings, query.bytes);
+      return reply.code(204).send();
     },
   );
 
@@ -79,7 +118,7 @@ export default async app => {
       }),
     }),
     async ({ query }) => ({
-      items: await latestJobs(db, query.task),
+      items: await jobs.latest(query.task),
       next: null,
     }),
   );
@@ -90,6 +129,7 @@ export default async app => {
     async () => ({
       sets: await dataSets(db),
       coverage: await coverage(db),
+      assessedYears: await assessedYears(db),
       ...(await complexCounts(db)),
       ...(await dataFreshness(db)),
     }),
@@ -102,7 +142,10 @@ export default async app => {
       const csv = await rejectedRowsCsv(db, await findLoad(db, params.id));
       return reply
         .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment')
+        .header(
+          'content-disposition',
+          `attachment; filename="rejected-rows-${params.id}.csv"`,
+        )
         .send(csv);
     },
   );
@@ -113,9 +156,9 @@ export default async app => {
     async ({ params }, reply) => {
       const { id, file } = await findLoad(db, params.id);
       reply.code(202);
-      return startJob('removeLoad', [file], async options => {
-        await removeLoadInWorker(app, id, options);
-      });
+      return jobs.start('removeLoad', [file], options =>
+        removeLoadInWorker(app, id, options),
+      );
     },
   );
 
@@ -127,13 +170,18 @@ export default async app => {
       positionForm,
     ),
     async ({ params, body }) => {
-      const { id, name, lat, lng } = await placeComplex(app, params.id, body);
-      await logAction(db, clock, 'placeComplex', {
-        complexId: id,
-        complexName: name,
-        lat,
-        lng,
-      });
+      const log = (trx, complex) =>
+        logAction(trx, clock, 'placeComplex', {
+          complexId: complex.id,
+          complexName: complex.name,
+          ...body,
+        });
+      const { id, name, lat, lng } = await placeComplex(
+        app,
+        params.id,
+        body,
+        log,
+      );
       return { id, name, lat, lng };
     },
   );

@@ -1,36 +1,13 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import {
-  MAX_UPLOAD_BYTES,
-  MAX_UPLOAD_FILES,
-  UPLOAD_LIMIT,
-} from '../../domain/operator.js';
+import { finished, pipeline } from 'node:stream/promises';
+import { MAX_UPLOAD_BYTES, MAX_UPLOAD_FILES } from '../../domain/operator.js';
 import { ApiError, invalidInput } from '../http/errors.js';
 import { loadPathsInWorker } from '../loader/inWorker.js';
+import { checkRoom, openFolder, tooLarge } from './uploadFolders.js';
 
 const MAX_NAME_BYTES = 255;
-const ABANDONED_AFTER_MS = 86_400_000;
-
-const tooLarge = () => new ApiError(413, 'upload_limit', UPLOAD_LIMIT);
-
-const removeFolder = folder => rm(folder, { recursive: true, force: true });
-
-// Also clears what a killed process left behind.
-const freshFolder = async dataDir => {
-  const root = path.join(dataDir, 'uploads');
-  await mkdir(root, { recursive: true, mode: 0o700 });
-  for (const name of await readdir(root)) {
-    const folder = path.join(root, name);
-    // Another upload may have finished since the listing.
-    const stats = await stat(folder).catch(() => null);
-    if (stats && Date.now() - stats.mtimeMs > ABANDONED_AFTER_MS) {
-      await removeFolder(folder);
-    }
-  }
-  return mkdtemp(root + path.sep);
-};
 
 // The loader names a load after its file, so the sender's name is kept.
 const nameOnDisk = (sent = '') => {
@@ -75,40 +52,52 @@ const saveFiles = async (request, folder) => {
   return paths;
 };
 
-// What is neither our refusal nor the disk's comes from reading the sender's body.
-const asRefusal = error => {
-  throw error instanceof ApiError || error.syscall
+const discardRest = ({ raw }) =>
+  finished(raw.unpipe().resume()).catch(() => {});
+
+const refusalOf = async (request, error) => {
+  if (error.syscall) {
+    // The disk failed. A browser hears why only once it has sent everything.
+    await discardRest(request);
+    return error;
+  }
+  return error instanceof ApiError
     ? error
     : invalidInput({
         files: `Send whole files as multipart/form-data (${error.message})`,
       });
 };
 
-// Streams the request's files to disk, and starts the job that loads them.
-export const receiveUpload = async (request, startJob) => {
-  const app = request.server;
-  if (request.headers['content-length'] > MAX_UPLOAD_BYTES) {
-    throw tooLarge();
-  }
-  const folder = await freshFolder(app.settings.dataDir);
-  const asSent = ({ file, ...rest }) => ({
-    ...rest,
-    file: file?.slice(folder.length).replace(/^.\d+./, ''),
-  });
-  const load = async (paths, { signal, onProgress }) => {
-    const { files } = await loadPathsInWorker(app, paths, {
-      type: request.query.type,
+const loadSaved =
+  ({ server, query }, folder, paths) =>
+  ({ signal, onProgress }) => {
+    const asSent = step =>
+      step && {
+        ...step,
+        file: step.file?.slice(folder.path.length).replace(/^.\d+./, ''),
+        result: asSent(step.result),
+      };
+    return loadPathsInWorker(server, paths, {
+      type: query.type,
+      scratchIn: folder.path,
       signal,
-      onProgress: progress => onProgress(asSent(progress)),
-    }).finally(() => removeFolder(folder));
-    return files.map(asSent);
+      onProgress: step => onProgress(asSent(step)),
+    }).finally(folder.remove);
   };
+
+// Streams the request's files to disk, and starts the job that loads them.
+export const receiveUpload = async (request, jobs) => {
+  const { settings } = request.server;
+  await checkRoom(settings, Number(request.headers['content-length'] ?? 0));
+  const folder = await openFolder(settings);
   try {
-    const paths = await saveFiles(request, folder).catch(asRefusal);
+    const paths = await saveFiles(request, folder.path).catch(async error => {
+      throw await refusalOf(request, error);
+    });
     const names = paths.map(file => path.basename(file));
-    return await startJob('upload', names, options => load(paths, options));
+    return await jobs.start('upload', names, loadSaved(request, folder, paths));
   } catch (error) {
-    await removeFolder(folder);
+    await folder.remove();
     throw error;
   }
 };
