@@ -9,6 +9,7 @@ import { queryClient } from './services/api';
 import './styles/base.css';
 import './styles/controls.css';
 import './styles/layout.css';
+import './styles/tables.css';
 
 for (const name of Object.keys(light)) {
   document.documentElement.style.setProperty(

@@ -1,6 +1,7 @@
 import { createBrowserRouter, Navigate } from 'react-router';
 import Frame from './components/Frame';
 import ActionLogPage from './pages/ActionLogPage';
+import CrashPage from './pages/CrashPage';
 import DataSetsPage from './pages/data/DataSetsPage';
 import PositionsPage from './pages/data/PositionsPage';
 import UploadPage from './pages/data/UploadPage';
@@ -21,14 +22,18 @@ const PAGES = [
   { path: 'log', icon: 'time-outline', Component: ActionLogPage },
 ];
 
+const HOME = <Navigate to="/data" replace />;
+
 export const router = createBrowserRouter(
   [
     {
       element: <Frame pages={PAGES} />,
+      ErrorBoundary: CrashPage,
       children: [
         ...PAGES,
+        { index: true, element: HOME },
         { path: 'rates/:name', Component: RateTablePage },
-        { path: '*', element: <Navigate to="/data" replace /> },
+        { path: '*', element: HOME },
       ],
     },
   ],

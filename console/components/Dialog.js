@@ -6,10 +6,19 @@ const Dialog = ({ title, onClose, children }) => {
   useEffect(() => {
     const opener = document.activeElement;
     element.current.showModal();
-    return () => opener?.focus();
+    return () => opener?.focus({ preventScroll: true });
   }, []);
+  // Escape is easily hit, as when leaving a Korean syllable half typed.
+  const keepTypedText = event =>
+    element.current.querySelector('[data-dirty=true]') &&
+    event.preventDefault();
   return createPortal(
-    <dialog ref={element} aria-label={title} onClose={onClose}>
+    <dialog
+      ref={element}
+      aria-label={title}
+      onCancel={keepTypedText}
+      onClose={onClose}
+    >
       <div className="stack">
         <h2>{title}</h2>
         {children}

@@ -17,7 +17,10 @@ const Field = ({
   const { submitCount } = useFormikContext();
   const [field, meta] = useField(name);
   const id = useId();
-  const error = (meta.touched || submitCount > 0) && meta.error;
+  // Merely passing through an empty field is no mistake.
+  const judged =
+    submitCount > 0 || (meta.touched && meta.value !== meta.initialValue);
+  const error = judged && meta.error;
   return (
     <div className="field">
       <label htmlFor={id} className={bare ? 'unseen' : undefined}>

@@ -42,6 +42,7 @@ const Form = ({
         ref={element}
         className="stack"
         noValidate
+        data-dirty={form.dirty}
         onSubmit={form.handleSubmit}
       >
         {children}

@@ -1,38 +1,25 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { Trans, useTranslation } from 'react-i18next';
-import { NavLink, Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { useSession } from '../hooks/useSession';
-import SignInPage from '../pages/SignInPage';
-import { signOut } from '../services/accounts';
+import SignInPage, { SignInForm } from '../pages/SignInPage';
+import { endSession } from '../services/api';
 import { statusQuery } from '../services/data';
-import Icon from './Icon';
-import LanguageSwitch from './LanguageSwitch';
+import Dialog from './Dialog';
 import Notice from './Notice';
+import Sidebar from './Sidebar';
+import Toast from './Toast';
 
 const Frame = ({ pages }) => {
   const { t } = useTranslation();
-  const { token } = useSession();
+  const { token, expired } = useSession();
   const status = useQuery(statusQuery);
-  const leave = useMutation({ mutationFn: signOut });
-  if (!token) {
+  if (!token && !expired) {
     return <SignInPage />;
   }
   return (
     <div className="frame">
-      <nav className="sidebar" aria-label={t('console')}>
-        <strong>{t('console')}</strong>
-        {pages.map(({ path, icon }) => (
-          <NavLink key={path} to={`/${path}`} className="entry">
-            <Icon name={icon} />
-            {t(`${path}.title`)}
-          </NavLink>
-        ))}
-        <LanguageSwitch />
-        <button type="button" className="entry" onClick={() => leave.mutate()}>
-          <Icon name="log-out-outline" />
-          {t('signOut')}
-        </button>
-      </nav>
+      <Sidebar pages={pages} />
       <main className="stack">
         {status.data?.sample && (
           <Notice tone="caution">
@@ -40,7 +27,15 @@ const Frame = ({ pages }) => {
           </Notice>
         )}
         <Outlet />
+        <Toast />
+        <ScrollRestoration />
       </main>
+      {expired && (
+        <Dialog title={t('signIn.submit')} onClose={endSession}>
+          <p>{t('signIn.expired')}</p>
+          <SignInForm onCancel={endSession} />
+        </Dialog>
+      )}
     </div>
   );
 };

@@ -2,11 +2,11 @@ import { RATE_TABLES } from '../../domain/rates/rateTables';
 import Page from '../components/Page';
 import PagedTable from '../components/PagedTable';
 import Panel from '../components/Panel';
-import { NONE, timeText, useWording } from '../hooks/useWording';
+import Time from '../components/Time';
+import { NONE, useWording } from '../hooks/useWording';
 import { actionLogQuery } from '../services/accounts';
 
-const ActionLogPage = () => {
-  const { t, language } = useWording();
+const columnsIn = ({ t, language }) => {
   const detailText = ([name, value]) => {
     const shown =
       name === 'table'
@@ -14,19 +14,26 @@ const ActionLogPage = () => {
         : [value ?? NONE].flat().join(', ');
     return `${t(`columns.${name}`, name)}: ${shown}`;
   };
-  const columns = {
-    time: ({ createdAt }) => timeText(createdAt),
-    action: ({ action }) => t(`log.actions.${action}`, action),
+  return {
+    action: ({ action }) => (
+      <strong>{t(`log.actions.${action}`, action)}</strong>
+    ),
+    time: ({ createdAt }) => <Time at={createdAt} />,
     details: ({ details }) =>
       Object.entries(details).map(detailText).join(' · '),
   };
+};
+
+const ActionLogPage = () => {
+  const wording = useWording();
+  const { t } = wording;
   return (
     <Page title={t('log.title')} lead={t('log.lead')}>
       <Panel>
         <PagedTable
           label={t('log.title')}
           query={actionLogQuery}
-          columns={columns}
+          columns={columnsIn(wording)}
           empty={t('log.empty')}
         />
       </Panel>

@@ -13,13 +13,18 @@ import { NONE, useWording } from '../hooks/useWording';
 import { listingsQuery, setListingHidden } from '../services/market';
 
 const columnsIn = ({ t, language }) => ({
-  listingId: listing => listing.id,
   complexName: listing =>
     twoLines(<strong>{listing.complexName}</strong>, listing.regionName),
+  listingId: listing => listing.id,
   unit: ({ areaM2, floor }) =>
     twoLines(m2Text(areaM2, language), t('listings.floor', { floor })),
-  price: ({ priceKrw, dealType }) =>
-    twoLines(wonText(priceKrw, language), t(`listings.deals.${dealType}`)),
+  price: ({ priceKrw, depositKrw, dealType }) =>
+    twoLines(
+      wonText(priceKrw, language),
+      t(`listings.deals.${dealType}`),
+      depositKrw &&
+        t('listings.deposit', { amount: wonText(depositKrw, language) }),
+    ),
   discount: ({ discountPct, checkPrice }) => (
     <>
       <div>{discountPct === null ? NONE : `${discountPct.toFixed(1)}%`}</div>
@@ -39,6 +44,7 @@ const columnsIn = ({ t, language }) => ({
       <DialogButton
         label={t(`listings.${action}`)}
         about={`${complexName} #${id}`}
+        done={t(`log.actions.${action}Listing`)}
         send={() => setListingHidden(id, !hiddenByOperator)}
       >
         <p>{t(`listings.effects.${action}`)}</p>

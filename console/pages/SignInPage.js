@@ -6,26 +6,35 @@ import LanguageSwitch from '../components/LanguageSwitch';
 import Page from '../components/Page';
 import { signIn } from '../services/accounts';
 
+export const SignInForm = ({ onCancel }) => {
+  const { t } = useTranslation();
+  return (
+    <Form
+      schema={operatorSignInForm}
+      initial={{ password: '' }}
+      send={signIn}
+      onCancel={onCancel}
+      submitLabel={t('signIn.submit')}
+    >
+      <Field
+        name="password"
+        type="password"
+        autoFocus
+        autoComplete="current-password"
+        label={t('signIn.password')}
+        hint={t('signIn.hint')}
+      />
+    </Form>
+  );
+};
+
 const SignInPage = () => {
   const { t } = useTranslation();
   return (
     <main className="gate">
       <div className="panel stack">
         <Page title={t('console')} lead={t('signIn.lead')}>
-          <Form
-            schema={operatorSignInForm}
-            initial={{ password: '' }}
-            send={signIn}
-            submitLabel={t('signIn.submit')}
-          >
-            <Field
-              name="password"
-              type="password"
-              autoComplete="current-password"
-              label={t('signIn.password')}
-              hint={t('signIn.hint')}
-            />
-          </Form>
+          <SignInForm />
         </Page>
       </div>
       <LanguageSwitch />

@@ -1,8 +1,10 @@
 import { useSession } from '../hooks/useSession';
 import { api, endSession, pagedQuery } from './api';
 
-export const signIn = async form =>
-  useSession.setState(await api.post('/operator/signin', form));
+export const signIn = async form => {
+  const { token } = await api.post('/operator/signin', form);
+  useSession.setState({ token, expired: false });
+};
 
 export const signOut = () =>
   api.post('/operator/signout', {}).finally(endSession);

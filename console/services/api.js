@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 });
 
 export const endSession = () => {
-  useSession.setState({ token: null });
+  useSession.setState({ token: null, expired: false });
   queryClient.removeQueries();
 };
 
@@ -33,8 +33,13 @@ api.interceptors.response.use(
     // A refused download brings its error as a Blob.
     const data =
       body?.type === 'application/json' ? JSON.parse(await body.text()) : body;
-    if (data?.code === 'sign_in_needed') {
-      endSession();
+    // The page stays, with what was typed, under a dialog that asks for the password.
+    if (
+      data?.code === 'sign_in_needed' &&
+      error.config.headers.Authorization ===
+        `Bearer ${useSession.getState().token}`
+    ) {
+      useSession.setState({ token: null, expired: true });
     }
     // An answer with no code came from a proxy in front of the server.
     const code = status === 413 ? 'proxy_limit' : 'unreachable';

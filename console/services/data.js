@@ -1,4 +1,7 @@
+import { MAX_UPLOAD_FILES, UPLOAD_LIMIT } from '../../domain/operator';
 import { api, pagedQuery, query } from './api';
+
+const PART_HEADER_BYTES = 1024;
 
 export const statusQuery = query('/status');
 
@@ -8,12 +11,26 @@ export const loadsQuery = pagedQuery('/operator/loads');
 
 export const jobsQuery = task => query('/operator/jobs', { task });
 
-export const uploadFiles = ({ files, type, signal, onUploadProgress }) =>
-  api.postForm(
+export const uploadFiles = async ({
+  files,
+  type,
+  signal,
+  onUploadProgress,
+}) => {
+  if (files.length > MAX_UPLOAD_FILES) {
+    throw new Error(UPLOAD_LIMIT);
+  }
+  const bytes = files.reduce(
+    (sum, { size }) => sum + size + PART_HEADER_BYTES,
+    0,
+  );
+  await api.get('/operator/uploads/room', { params: { bytes }, signal });
+  return api.postForm(
     '/operator/uploads',
     { files },
     { params: { type }, timeout: 0, signal, onUploadProgress },
   );
+};
 
 export const removeLoad = id => api.delete(`/operator/loads/${id}`);
 

@@ -1,6 +1,11 @@
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, query } from './api';
 
 export const officesQuery = filter => pagedQuery('/operator/offices', filter);
+
+export const waitingOfficeQuery = query('/operator/offices', {
+  state: 'pending',
+  limit: 1,
+});
 
 // `decision` is verify, reject or revoke.
 export const decideOffice = (id, decision, form) =>

@@ -112,7 +112,22 @@ code {
   border-radius: 8px;
   font-size: 12px;
   font-weight: 600;
+}
+
+.whole {
   white-space: nowrap;
+}
+
+details {
+  color: var(--soft);
+  font-size: 12px;
+}
+
+summary {
+  padding: 4px 0;
+  color: var(--link);
+  font-weight: 600;
+  cursor: pointer;
 }
 
 .notice {
@@ -121,4 +136,9 @@ code {
   gap: 10px;
   padding: 12px 16px;
   border-radius: 8px;
+
+  > div {
+    min-width: 0;
+    overflow-wrap: anywhere;
+  }
 }

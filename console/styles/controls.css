@@ -33,6 +33,7 @@ button {
 }
 
 .button {
+  align-content: center;
   font-weight: 600;
   text-decoration: none;
   white-space: nowrap;
@@ -80,7 +81,7 @@ button {
     min-width: 0;
   }
 
-  > input[aria-invalid='true'] {
+  > :is(input, textarea)[aria-invalid='true'] {
     border-color: var(--delete);
   }
 
@@ -126,7 +127,7 @@ legend {
   button {
     flex: auto;
     min-height: 32px;
-    padding: 0 14px;
+    padding: 0 10px;
     border: 0;
     border-radius: 6px;
     background: none;
@@ -149,6 +150,13 @@ legend {
   border: 0;
   border-radius: 8px;
   font-weight: 600;
+}
+
+@media (pointer: coarse) {
+  .segments button,
+  .chip {
+    min-height: 44px;
+  }
 }
 
 progress {

@@ -26,11 +26,13 @@
 .frame {
   display: grid;
   grid-template-columns: 216px minmax(0, 1fr);
+  background: linear-gradient(var(--slate) 0 0) 0 0 / 216px 100% no-repeat;
 }
 
 .frame > main {
   max-width: 1400px;
   padding: 24px;
+  background: var(--page);
 }
 
 .sidebar {
@@ -38,17 +40,28 @@
   top: 0;
   display: flex;
   flex-direction: column;
-  gap: 4px;
+  gap: 12px;
   height: 100vh;
   padding: 12px;
   overflow-y: auto;
   background: var(--slate);
   color: var(--onFill);
 
-  > strong {
-    padding: 16px 12px;
+  strong {
+    padding: 9px 12px;
     font-size: 17px;
   }
+
+  [aria-expanded] {
+    display: none;
+  }
+}
+
+.menu {
+  display: flex;
+  flex: auto;
+  flex-direction: column;
+  gap: 4px;
 
   .segments {
     margin-top: auto;
@@ -74,6 +87,14 @@
 
   &[aria-current] {
     background: var(--fill);
+  }
+
+  &[title]::after {
+    content: '';
+    width: 8px;
+    height: 8px;
+    border-radius: 50%;
+    background: var(--cautionFill);
   }
 }
 
@@ -106,49 +127,14 @@ dialog {
 
 dialog {
   width: 460px;
+  /* Not centred, so that an error's line does not move what is being clicked. */
+  max-height: 92dvh;
+  margin-top: 4dvh;
   padding: 24px;
 
   &::backdrop {
     background: var(--scrim);
   }
-}
-
-.scroller {
-  position: relative;
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  max-width: 360px;
-  padding: 8px 12px;
-  text-align: left;
-}
-
-th {
-  background: var(--well);
-  color: var(--soft);
-  font-size: 12px;
-  white-space: nowrap;
-}
-
-tr + tr {
-  border-top: 1px solid var(--line);
-}
-
-tr:has(.field) > td {
-  min-width: 160px;
-  vertical-align: top;
-}
-
-.right {
-  text-align: right;
-  white-space: nowrap;
 }
 
 .empty {
@@ -159,24 +145,8 @@ tr:has(.field) > td {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
   gap: 12px;
-}
-
-@media (width < 800px) {
-  .frame {
-    display: block;
-  }
-
-  .sidebar {
-    position: static;
-    flex-flow: row wrap;
-    height: auto;
-
-    > strong {
-      width: 100%;
-    }
-  }
 }
 
 dialog:has(.map) {
@@ -187,4 +157,42 @@ dialog:has(.map) {
   height: 340px;
   border-radius: 8px;
   background: var(--well);
+}
+
+.toast {
+  position: fixed;
+  right: 16px;
+  bottom: 16px;
+  max-width: min(480px, 100vw - 32px);
+  font-weight: 600;
+  pointer-events: none;
+
+  .notice {
+    box-shadow: 0 4px 16px var(--pinShadow);
+  }
+}
+
+@media (width < 800px) {
+  .frame {
+    display: block;
+  }
+
+  .frame > main {
+    padding: 16px 12px;
+  }
+
+  .sidebar {
+    z-index: 1;
+    height: auto;
+    max-height: 100dvh;
+    padding: 6px 4px;
+
+    [aria-expanded] {
+      display: flex;
+    }
+
+    &:has([aria-expanded='false']) .menu {
+      display: none;
+    }
+  }
 }

@@ -1,50 +1,69 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { monthSpans } from '../../../domain/operator';
 import Loaded from '../../components/Loaded';
 import Notice, { Tag } from '../../components/Notice';
 import Page from '../../components/Page';
 import Panel from '../../components/Panel';
 import Table from '../../components/Table';
+import Time from '../../components/Time';
 import { twoLines } from '../../components/twoLines';
 import { countText, NONE, timeText } from '../../hooks/useWording';
 import { dataSetsQuery } from '../../services/data';
 import LoadHistory from './LoadHistory';
 import { LoadState } from './loadParts';
 
-const setColumns = t => ({
+// Those that go stale come first.
+const REFRESHED = ['sales', 'rents', 'assessedPrices'];
+
+const refreshedFirst = sets =>
+  sets.toSorted(
+    (a, b) => REFRESHED.includes(b.kind) - REFRESHED.includes(a.kind),
+  );
+
+const setColumns = (t, { assessedYears }) => ({
   dataSet: ({ kind }) =>
     twoLines(
       <strong>{t(`data.kinds.${kind}`)}</strong>,
+      kind === 'assessedPrices' &&
+        assessedYears.length > 0 &&
+        t('data.years', { years: assessedYears.join(', ') }),
       t(`data.sources.${kind}`),
     ),
   fileCount: ({ fileCount }) => countText(fileCount),
+  goodRows: ({ rows }) => countText(rows),
   lastUpdatedAt: ({ lastUpdatedAt }) =>
     lastUpdatedAt ? (
-      timeText(lastUpdatedAt)
+      <Time at={lastUpdatedAt} />
     ) : (
       <span className="soft">{t('data.notLoaded')}</span>
     ),
-  lastFailure: ({ lastFailure: load }) =>
-    load
-      ? twoLines(<LoadState {...load} />, timeText(load.finishedAt), load.file)
-      : NONE,
+  lastFailure: ({ lastFailure: load, lastUpdatedAt }) =>
+    load &&
+    twoLines(
+      lastUpdatedAt > load.finishedAt ? (
+        t('data.madeGood')
+      ) : (
+        <LoadState {...load} />
+      ),
+      timeText(load.finishedAt),
+      load.file,
+    ),
 });
 
 const coverageColumns = t => ({
-  province: ({ province }) => province,
+  province: ({ province }) => <strong>{province}</strong>,
   dataSet: ({ kind, type }) =>
     `${t(`types.${type}`)} · ${t(`data.kinds.${kind}`)}`,
   firstDate: ({ firstDate }) => firstDate,
   latestDealDate: ({ lastDate }) => lastDate,
   missingMonths: ({ missingMonths }) =>
-    missingMonths.length === 0 ? (
-      NONE
-    ) : (
+    missingMonths.length > 0 && (
       <div className="row">
-        {missingMonths.map(month => (
-          <Tag key={month} tone="caution">
-            {month}
+        {monthSpans(missingMonths).map(span => (
+          <Tag key={span[0]} tone="caution">
+            {span.join(' ~ ')}
           </Tag>
         ))}
       </div>
@@ -55,7 +74,7 @@ const Overview = ({ data }) => {
   const { t } = useTranslation();
   const figures = {
     latestDealDate: data.latestDealDate ?? NONE,
-    lastUpdatedAt: timeText(data.lastUpdatedAt),
+    lastUpdatedAt: <Time at={data.lastUpdatedAt} />,
     complexes: countText(data.complexes),
     unplacedComplexes: (
       <Link to="/positions">{countText(data.unplacedComplexes)}</Link>
@@ -63,6 +82,7 @@ const Overview = ({ data }) => {
   };
   return (
     <>
+      {!data.lastUpdatedAt && <Notice>{t('data.start')}</Notice>}
       {data.refreshFailed && (
         <Notice tone="caution">{t('data.refreshFailed')}</Notice>
       )}
@@ -82,9 +102,9 @@ const Overview = ({ data }) => {
       <Panel>
         <Table
           label={t('data.title')}
-          columns={setColumns(t)}
-          numbers={['fileCount']}
-          rows={data.sets.toReversed()}
+          columns={setColumns(t, data)}
+          numbers={['fileCount', 'goodRows']}
+          rows={refreshedFirst(data.sets)}
         />
       </Panel>
       <Panel title={t('data.coverage')}>

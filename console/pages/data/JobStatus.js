@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { messageIn } from '../../../domain/fieldMessages';
 import Notice from '../../components/Notice';
-import { countText } from '../../hooks/useWording';
+import { countText, useWording } from '../../hooks/useWording';
 
 // `share` is 0 to 1, or undefined where the end cannot be foreseen.
 export const Progress = ({ label, share }) => (
@@ -10,20 +10,23 @@ export const Progress = ({ label, share }) => (
   </label>
 );
 
-const JobStatus = ({ job: { task, state, files, progress, error } }) => {
-  const { t } = useTranslation();
+const JobStatus = ({
+  job: { task, state, files, progress, report, error },
+}) => {
+  const { t, language } = useWording();
   if (state === 'done') {
     return null;
   }
   if (state !== 'running') {
     return (
       <Notice tone="danger">
-        {t(`jobs.stopped.${task}`, { file: files[0] })} {error}
+        <strong>{messageIn(language, error)}</strong>
+        <p>{t(`jobs.stopped.${task}`, { file: files[0] })}</p>
       </Notice>
     );
   }
   if (progress?.file) {
-    const { bytes, bytesRead = bytes, result, rows = result.rows } = progress;
+    const { bytes, bytesRead = bytes, rows = report.at(-1)?.rows } = progress;
     return (
       <Progress
         label={t('jobs.reading', { ...progress, rows: countText(rows) })}

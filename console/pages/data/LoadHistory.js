@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import DialogButton from '../../components/DialogButton';
 import PagedTable from '../../components/PagedTable';
 import Panel from '../../components/Panel';
+import Time from '../../components/Time';
 import { useJobs } from '../../hooks/useJobs';
-import { timeText } from '../../hooks/useWording';
 import { loadsQuery, removeLoad } from '../../services/data';
 import JobStatus from './JobStatus';
 import {
@@ -14,9 +14,9 @@ import {
 } from './loadParts';
 
 const columnsIn = t => ({
-  time: ({ startedAt }) => timeText(startedAt),
   ...loadColumns(t),
   state: load => <LoadState {...load} />,
+  time: ({ startedAt }) => <Time at={startedAt} />,
   actions: ({ id, file, state, rejected }) =>
     state !== 'removed' && (
       <div className="actions">
@@ -24,6 +24,7 @@ const columnsIn = t => ({
         <DialogButton
           label={t('remove')}
           about={file}
+          done={t('data.removalStarted')}
           tone="delete"
           send={() => removeLoad(id)}
         >
@@ -39,6 +40,8 @@ const columnsIn = t => ({
 
 const LoadHistory = () => {
   const { t } = useTranslation();
+  // An upload that ends meanwhile changes this page too.
+  useJobs('upload');
   const removal = useJobs('removeLoad').data?.items[0];
   return (
     <Panel title={t('data.history')}>

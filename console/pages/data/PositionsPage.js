@@ -1,7 +1,8 @@
+import { useFormikContext } from 'formik';
 import { lazy, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { positionForm } from '../../../domain/operator';
+import { positionForm, splitPosition } from '../../../domain/operator';
 import DialogButton from '../../components/DialogButton';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
@@ -17,6 +18,24 @@ const PositionMap = lazy(() => import('./PositionMap'));
 
 const addressOf = ({ regionName, lot, roadAddress }) =>
   twoLines(`${regionName} ${lot}`, roadAddress);
+
+const PositionFields = () => {
+  const { t } = useTranslation();
+  const { setValues } = useFormikContext();
+  const takeBoth = event => {
+    const position = splitPosition(event.clipboardData.getData('text'));
+    if (position) {
+      event.preventDefault();
+      setValues(position);
+    }
+  };
+  return (
+    <div className="tiles" onPaste={takeBoth}>
+      <Field name="lat" inputMode="decimal" label={t('columns.lat')} />
+      <Field name="lng" inputMode="decimal" label={t('columns.lng')} />
+    </div>
+  );
+};
 
 const COUNTS = {
   listingCount: ({ listingCount }) => countText(listingCount),
@@ -35,6 +54,7 @@ const columnsIn = (t, searching) => ({
     <DialogButton
       label={t('positions.place')}
       about={complex.name}
+      done={t('log.actions.placeComplex')}
       submitLabel={t('save')}
       schema={positionForm}
       initial={{ lat: complex.lat ?? '', lng: complex.lng ?? '' }}
@@ -46,10 +66,7 @@ const columnsIn = (t, searching) => ({
           <PositionMap regionName={complex.regionName} />
         </Suspense>
       </ErrorBoundary>
-      <div className="tiles">
-        <Field name="lat" inputMode="decimal" label={t('columns.lat')} />
-        <Field name="lng" inputMode="decimal" label={t('columns.lng')} />
-      </div>
+      <PositionFields />
       <small>{t('positions.how')}</small>
     </DialogButton>
   ),

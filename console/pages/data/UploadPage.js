@@ -1,11 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { messageIn } from '../../../domain/fieldMessages';
-import {
-  MAX_UPLOAD_BYTES,
-  MAX_UPLOAD_FILES,
-  UPLOAD_LIMIT,
-} from '../../../domain/operator';
+import { UPLOAD_LIMIT } from '../../../domain/operator';
 import Button from '../../components/Button';
 import Failure from '../../components/Failure';
 import Icon from '../../components/Icon';
@@ -22,10 +18,6 @@ import UploadReport from './UploadReport';
 
 const EARLIER_REPORTS = 3;
 
-const isTooMuch = files =>
-  files.length > MAX_UPLOAD_FILES ||
-  files.reduce((sum, { size }) => sum + size, 0) > MAX_UPLOAD_BYTES;
-
 const UploadPage = () => {
   const { t, language } = useWording();
   const jobs = useJobs('upload');
@@ -33,10 +25,7 @@ const UploadPage = () => {
   // The server keeps no file, so one that needs its type is sent again from here.
   const [sent, setSent] = useState([]);
   const upload = useMutation({
-    mutationFn: async ({ files, type, stopper }) => {
-      if (isTooMuch(files)) {
-        throw new Error(UPLOAD_LIMIT);
-      }
+    mutationFn: ({ files, type, stopper }) => {
       setShare(0);
       return uploadFiles({
         files,

@@ -24,6 +24,7 @@ const OfficeActions = ({ office }) => {
         <DialogButton
           label={t('offices.verify')}
           about={name}
+          done={t('log.actions.verifyOffice')}
           buttonTone="main"
           send={form => decideOffice(id, 'verify', form)}
         >
@@ -37,6 +38,7 @@ const OfficeActions = ({ office }) => {
         <DialogButton
           label={t(`offices.${refusal}`)}
           about={name}
+          done={t(`log.actions.${refusal}Office`)}
           tone="delete"
           schema={refusalForm}
           initial={{ reason: '' }}
@@ -55,6 +57,7 @@ const OfficeActions = ({ office }) => {
       <DialogButton
         label={t('offices.correct')}
         about={name}
+        done={t('log.actions.correctOffice')}
         submitLabel={t('save')}
         schema={officeCorrectionForm}
         initial={Object.fromEntries(

@@ -6,19 +6,26 @@ import PagedTable from '../../components/PagedTable';
 import Panel from '../../components/Panel';
 import SearchBox from '../../components/SearchBox';
 import Segments from '../../components/Segments';
+import Time from '../../components/Time';
 import { twoLines } from '../../components/twoLines';
-import { NONE, timeText } from '../../hooks/useWording';
+import { NONE } from '../../hooks/useWording';
 import { officesQuery } from '../../services/market';
 import OfficeActions from './OfficeActions';
 
-const STATES = ['pending', 'verified', 'rejected', 'revoked'];
+const TONES = {
+  pending: 'caution',
+  verified: 'safe',
+  rejected: 'danger',
+  revoked: 'danger',
+};
+const ALL = 'all';
 
 const columnsIn = t => ({
   officeName: office =>
     twoLines(<strong>{office.name}</strong>, office.brokerName, office.address),
   registrationNo: ({ registrationNo, numberHeldBy }) => (
     <>
-      <div>{registrationNo}</div>
+      <div className="whole">{registrationNo}</div>
       {numberHeldBy && (
         <Tag tone="caution">
           {t('offices.heldBy', { name: numberHeldBy.name })}
@@ -26,11 +33,17 @@ const columnsIn = t => ({
       )}
     </>
   ),
-  contact: office => twoLines(office.phone, office.agentEmail),
+  contact: office =>
+    twoLines(<span className="whole">{office.phone}</span>, office.agentEmail),
   dongs: office => office.dongs.map(({ name }) => name).join(', '),
   staffCount: office => office.staffCount ?? NONE,
   foundedYear: office => office.foundedYear ?? NONE,
-  applied: office => twoLines(timeText(office.createdAt), office.reason),
+  applied: ({ state, createdAt, reason }) => (
+    <>
+      <Tag tone={TONES[state]}>{t(`offices.states.${state}`)}</Tag>
+      {twoLines(<Time at={createdAt} />, reason)}
+    </>
+  ),
   actions: office => <OfficeActions office={office} />,
 });
 
@@ -38,25 +51,36 @@ const OfficesPage = () => {
   const { t } = useTranslation();
   const [state, setState] = useState('pending');
   const [q, setQ] = useState();
+  // Whoever looks for an office by name seldom knows its state.
+  const search = words => {
+    setQ(words);
+    setState(words ? ALL : state);
+  };
   return (
     <Page title={t('offices.title')} lead={t('offices.lead')}>
       <Panel>
         <div className="spread">
           <Segments
             label={t('columns.state')}
-            options={STATES}
-            labelOf={name => t(`offices.states.${name}`)}
+            options={[...Object.keys(TONES), ALL]}
+            labelOf={name =>
+              name === ALL ? t('all') : t(`offices.states.${name}`)
+            }
             value={state}
             onChange={setState}
           />
-          <SearchBox label={t('offices.search')} onSearch={setQ} />
+          <SearchBox label={t('offices.search')} onSearch={search} />
         </div>
         <PagedTable
           label={t('offices.title')}
-          query={officesQuery({ state, q })}
+          query={officesQuery({ q, ...(state !== ALL && { state }) })}
           columns={columnsIn(t)}
           numbers={['staffCount', 'foundedYear']}
-          empty={t('offices.empty')}
+          empty={
+            state === 'pending' && !q
+              ? t('offices.noneWaiting')
+              : t('offices.empty')
+          }
         />
       </Panel>
     </Page>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import DialogButton from '../../components/DialogButton';
 import { Tag } from '../../components/Notice';
 import Panel from '../../components/Panel';
@@ -12,7 +11,9 @@ import Changes from './Changes';
 const TONES = { current: 'safe', scheduled: 'caution', past: 'info' };
 
 const columnsOf = (t, shape, onStartFrom) => ({
-  effectiveFrom: edition => edition.effectiveFrom,
+  effectiveFrom: edition => (
+    <strong className="whole">{edition.effectiveFrom}</strong>
+  ),
   state: ({ status }) => (
     <Tag tone={TONES[status]}>{t(`rates.states.${status}`)}</Tag>
   ),
@@ -30,18 +31,20 @@ const columnsOf = (t, shape, onStartFrom) => ({
         <DialogButton
           label={t('rates.withdraw')}
           about={edition.effectiveFrom}
+          done={t('log.actions.withdrawRates')}
           tone="delete"
           send={() => withdrawEdition(edition)}
         >
           <p>{t('rates.withdrawEffect')}</p>
         </DialogButton>
       )}
-      <Button
+      <DialogButton
+        label={t('rates.startFrom')}
         about={edition.effectiveFrom}
-        onClick={() => onStartFrom(edition)}
+        send={async () => onStartFrom(edition)}
       >
-        {t('rates.startFrom')}
-      </Button>
+        <p>{t('rates.startFromEffect')}</p>
+      </DialogButton>
     </div>
   ),
 });

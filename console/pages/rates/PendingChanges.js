@@ -4,19 +4,17 @@ import LeaveGuard from '../../components/LeaveGuard';
 import Notice from '../../components/Notice';
 import Changes from './Changes';
 
-const PendingChanges = ({ shape }) => {
+// A form started from another edition differs from the one in force before
+// anything is typed.
+const PendingChanges = ({ shape, inForce, startedElsewhere }) => {
   const { t } = useTranslation();
-  const { dirty, initialValues, values } = useFormikContext();
+  const { dirty, values } = useFormikContext();
   return (
-    dirty && (
+    (dirty || startedElsewhere) && (
       <Notice>
         <strong>{t('rates.pending')}</strong>
-        <Changes
-          shape={shape}
-          before={initialValues.values}
-          after={values.values}
-        />
-        <LeaveGuard loss={t('rates.loss')} />
+        <Changes shape={shape} before={inForce} after={values.values} />
+        {dirty && <LeaveGuard loss={t('rates.loss')} />}
       </Notice>
     )
   );

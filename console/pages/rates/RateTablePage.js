@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { Link, Navigate, useParams } from 'react-router';
 import { editionForm, RATE_TABLES } from '../../../domain/rates/rateTables';
 import Field from '../../components/Field';
@@ -16,8 +16,11 @@ import TableFields from './TableFields';
 
 const TableEditor = ({ name, editions, today }) => {
   const { t } = useWording();
-  const [base, setBase] = useState(
-    editions.find(({ status }) => status === 'current'),
+  const current = editions.find(({ status }) => status === 'current');
+  // Each new `round` clears the form.
+  const [base, setBase] = useReducer(
+    ({ round }, edition) => ({ ...edition, round: round + 1 }),
+    { ...current, round: 0 },
   );
   const shape = RATE_TABLES[name].schema.describe();
   const scheduled = editions.findLast(({ status }) => status === 'scheduled');
@@ -34,7 +37,7 @@ const TableEditor = ({ name, editions, today }) => {
           </Notice>
         )}
         <Form
-          key={base.id ?? base.effectiveFrom}
+          key={base.round}
           schema={editionForm(name)}
           initial={{ values: base.values, effectiveFrom: today, note: '' }}
           send={edition => saveEdition(name, edition)}
@@ -50,7 +53,11 @@ const TableEditor = ({ name, editions, today }) => {
             />
             <Field name="note" label={t('rates.note')} />
           </div>
-          <PendingChanges shape={shape} />
+          <PendingChanges
+            shape={shape}
+            inForce={current.values}
+            startedElsewhere={!base.justSaved && base.status !== 'current'}
+          />
         </Form>
         {base.justSaved && (
           <Notice tone="safe">

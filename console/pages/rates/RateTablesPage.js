@@ -8,15 +8,16 @@ import Table from '../../components/Table';
 import { useWording } from '../../hooks/useWording';
 import { ratesQuery } from '../../services/rates';
 
+const columnsIn = language => ({
+  table: ([name]) => (
+    <Link to={`/rates/${name}`}>{RATE_TABLES[name].title[language]}</Link>
+  ),
+  effectiveFrom: ([, date]) => date,
+});
+
 const RateTablesPage = () => {
   const { t, language } = useWording();
   const rates = useQuery(ratesQuery);
-  const columns = {
-    table: ([name]) => (
-      <Link to={`/rates/${name}`}>{RATE_TABLES[name].title[language]}</Link>
-    ),
-    effectiveFrom: ([, date]) => date,
-  };
   return (
     <Page title={t('rates.title')} lead={t('rates.lead')}>
       <Panel>
@@ -24,7 +25,7 @@ const RateTablesPage = () => {
           {({ dates }) => (
             <Table
               label={t('rates.title')}
-              columns={columns}
+              columns={columnsIn(language)}
               rows={Object.entries(dates)}
             />
           )}

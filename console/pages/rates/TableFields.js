@@ -46,7 +46,7 @@ const Bands = ({ shape, path }) => {
     setValue(bands.toSpliced(index + 1, 0, { fromKrw: bands[index].toKrw }));
   return (
     <div className="scroller">
-      <table>
+      <table className="bands">
         <thead>
           <tr>
             {columns.map(([key, { meta }]) => (
@@ -63,7 +63,7 @@ const Bands = ({ shape, path }) => {
           {bands.map((band, index) => (
             <tr key={index}>
               {columns.map(([key, column]) => (
-                <td key={key}>
+                <td key={key} data-heading={column.meta.label[language]}>
                   <Cell
                     bare
                     shape={column}
@@ -72,7 +72,7 @@ const Bands = ({ shape, path }) => {
                   />
                 </td>
               ))}
-              <td>
+              <td className="actions-column">
                 <div className="actions">
                   <Button
                     about={bandName(index)}
