@@ -7,34 +7,48 @@ import { byBestEntry, byRank } from './quadtree.js';
 export const bestEntries = (root, { box, filter, after, limit }) => {
   const found = [];
   const queue = new TinyQueue([], byBestEntry);
-  const offer = node => {
-    if (overlaps(box, node) && filter.mayHold(node)) {
-      queue.push({ key: node.key, best: node.best, node, at: 0 });
-    }
-  };
+  const mayHelp = node => overlaps(box, node) && filter.mayHold(node);
   const isWanted = entry =>
     holds(box, entry) &&
     filter.passes(entry) &&
     (!after || byRank(after, entry) < 0);
 
-  offer(root);
-  while (queue.length && found.length < limit) {
-    const { best, node, at } = queue.pop();
-    if (node.children) {
-      node.children.forEach(offer);
-      continue;
-    }
-    if (isWanted(best)) {
-      found.push(best);
+  const readLeaf = (entries, at) => {
+    if (isWanted(entries[at])) {
+      found.push(entries[at]);
     }
     let next = at + 1;
-    while (next < node.count && !isWanted(node.entries[next])) {
+    while (next < entries.length && !isWanted(entries[next])) {
       next += 1;
     }
-    if (next < node.count) {
-      const entry = node.entries[next];
-      queue.push({ key: entry.key, best: entry, node, at: next });
+    if (next < entries.length) {
+      queue.push({ key: entries[next].key, best: entries[next], entries, at: next });
     }
+  };
+
+  // The child with the node's own best entry would leave the queue at once.
+  const open = ({ best, children, entries, at = 0 }) => {
+    if (!children) {
+      readLeaf(entries, at);
+      return;
+    }
+    for (const child of children) {
+      if (!mayHelp(child)) {
+        continue;
+      }
+      if (child.best === best) {
+        open(child);
+      } else {
+        queue.push(child);
+      }
+    }
+  };
+
+  if (mayHelp(root)) {
+    queue.push(root);
+  }
+  while (queue.length && found.length < limit) {
+    open(queue.pop());
   }
   return found;
 };

@@ -8,7 +8,7 @@ import { byRank } from './quadtree.js';
 // At the view's edge and under a filter, entries are counted one by one. In a
 // crowded view a square stops once it has its best entry and a fair count, and
 // says that it has `more`.
-const CROWDED_VIEW = 2000;
+const CROWDED_VIEW = 1000;
 const ENOUGH_UNDER_FILTER = 10;
 
 const newGroup = () => ({
