@@ -22,7 +22,12 @@ export const bestEntries = (root, { box, filter, after, limit }) => {
       next += 1;
     }
     if (next < entries.length) {
-      queue.push({ key: entries[next].key, best: entries[next], entries, at: next });
+      queue.push({
+        key: entries[next].key,
+        best: entries[next],
+        entries,
+        at: next,
+      });
     }
   };
 

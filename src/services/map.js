@@ -3,8 +3,9 @@ import { newestFirst } from './cacheBounds';
 import { queryClient } from './queryCache';
 
 const NEAREST_COUNT = 3;
-const NAMES_FROM_ZOOM = 13;
-const NAMED_PIN = { pinWidth: 104, pinHeight: 58 };
+// From near, counts are short, so pins are smaller and can stand closer.
+export const NEAR_ZOOM = 12.5;
+export const NEAR_PIN = { pinWidth: 68, pinHeight: 42 };
 
 // A `search` is the map's { view, filters }.
 export const fetchBargains = ({ view, filters }, { cursor, signal }) =>
@@ -13,19 +14,13 @@ export const fetchBargains = ({ view, filters }, { cursor, signal }) =>
     signal,
   });
 
-// From near, pins are `named`: they have room for a price and a name.
 export const fetchPins = async (
   { view: { bbox, width, zoom }, filters },
   { signal },
 ) => {
-  const named = zoom >= NAMES_FROM_ZOOM;
-  const params = {
-    ...filters,
-    ...(named && NAMED_PIN),
-    bbox: bbox.join(),
-    width,
-  };
-  return { ...(await api.get('/map/pins', { params, signal })), named };
+  const size = zoom >= NEAR_ZOOM && NEAR_PIN;
+  const params = { ...filters, ...size, bbox: bbox.join(), width };
+  return { ...(await api.get('/map/pins', { params, signal })), zoom };
 };
 
 export const fetchNearest = ({ view: { lat, lng }, filters }, { signal }) =>

@@ -25,6 +25,11 @@ const degreesPerPoint = zoom => 360 / WORLD_POINTS / 2 ** zoom;
 const northOf = (lat, points, zoom) =>
   unstretch(stretch(lat) + points * degreesPerPoint(zoom));
 
+export const pointsFrom = (from, to, zoom) => ({
+  right: (to.lng - from.lng) / degreesPerPoint(zoom),
+  up: (stretch(to.lat) - stretch(from.lat)) / degreesPerPoint(zoom),
+});
+
 export const limitZoom = (zoom, min = MIN_ZOOM, max = MAX_ZOOM) =>
   Math.max(min, Math.min(max, zoom));
 

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmptyState, PagedList, Row } from '../../components';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  QueryState,
+  Row,
+} from '../../components';
 import ListingRow from '../../components/ListingRow';
 import { boxAround } from '../../components/map/camera';
 import { space } from '../../constants/theme';
@@ -77,6 +83,10 @@ const BargainList = ({
     />
   );
 
+  // The list's own spinner and error are too tall for the dock.
+  if (!list.data) {
+    return <QueryState compact query={list} />;
+  }
   return (
     <PagedList
       testID="bargains"

@@ -12,6 +12,7 @@ import { pinPriceText } from '../../components/map/pinPriceText';
 import { renderScreen } from '../../testing/renderScreen';
 import { askForLocation } from './locationAccess';
 import MapScreen from './MapScreen';
+import { pinsWithRoom } from './pinsWithRoom';
 
 const spot = {
   id: 7,
@@ -115,6 +116,12 @@ test.each([
   expect(['ko', 'en'].map(language => pinPriceText(krw, language))).toEqual(
     texts,
   );
+});
+
+test('of two close pins the better is named first, then both', () => {
+  const pins = [spot, { ...spot, id: 8, lng: spot.lng + 0.0043 }];
+  const namedAt = zoom => [...pinsWithRoom(pins, zoom)].map(pin => pin.id);
+  expect([13.6, 14, 15].map(namedAt)).toEqual([[], [7], [7, 8]]);
 });
 
 test('the locate button moves the camera, or says why it cannot', async () => {

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { pinPriceText } from '../../components/map/pinPriceText';
+import { pinsWithRoom } from './pinsWithRoom';
 
 const MAX_BADGE = 999;
 
 // Turns an answer of `usePins` into what PinMap draws.
-export const useBargainPins = ({ items = [], named } = {}, picked) => {
+export const useBargainPins = ({ items = [], zoom } = {}, picked) => {
   const { t, i18n } = useTranslation();
+  const named = pinsWithRoom(items, zoom);
 
   const pins = items.map(pin => {
     const { pct, count, more, complexName } = pin;
     const cluster = Boolean(pin.bbox);
     const number = `${Math.min(count, MAX_BADGE)}${more || count > MAX_BADGE ? '+' : ''}`;
-    const caption = named && complexName;
+    const caption = named.has(pin) && complexName;
     const detail = caption && pinPriceText(pin.priceKrw, i18n.language);
     return {
       ...pin,
@@ -28,7 +30,7 @@ export const useBargainPins = ({ items = [], named } = {}, picked) => {
         detail,
         caption,
         t('map.pin.count', { count, number }),
-        cluster ? t('map.pin.zoom') : !named && complexName,
+        cluster ? t('map.pin.zoom') : !caption && complexName,
       ]
         .filter(Boolean)
         .join(', '),

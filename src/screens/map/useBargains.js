@@ -62,6 +62,9 @@ export const useBargains = (wanted, picked) => {
   };
 };
 
+const roundedDown = count =>
+  count - (count % 10 ** Math.max(String(count).length - 2, 0));
+
 // Words a number of bargains. With `more`, there are at least that many.
 export const useBargainCount = () => {
   const { t } = useTranslation();
@@ -69,6 +72,6 @@ export const useBargainCount = () => {
   return (count, more) =>
     t(more ? 'map.list.atLeast' : 'map.list.count', {
       count,
-      number: format.count(count),
+      number: format.count(more ? roundedDown(count) : count),
     });
 };
