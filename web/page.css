@@ -26,6 +26,11 @@ body {
   display: flex;
 }
 
+/* As on a phone, a long name breaks rather than push its neighbours out. */
+body [dir] {
+  overflow-wrap: anywhere;
+}
+
 /* The frame around a field shows its focus. */
 input,
 textarea {

@@ -24,6 +24,7 @@ export const openPage = async (
     language = 'en',
     viewport = PHONE,
     colorScheme = 'light',
+    fontScale = 1,
     location,
     storage = {},
   } = {},
@@ -53,6 +54,12 @@ export const openPage = async (
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   const page = await context.newPage();
+  if (fontScale !== 1) {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Page.setFontSizes', {
+      fontSizes: { standard: 16 * fontScale },
+    });
+  }
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack));
   page.on('console', message => {
@@ -84,10 +91,13 @@ const storedSession = async (server, { token }) => {
 export const openApp = async (
   t,
   server,
-  { path = '', user, ...options } = {},
+  { path = '', user, storage, ...options } = {},
 ) => {
-  const storage = user && (await storedSession(server, user));
-  const page = await openPage(t, server, { ...options, storage });
+  const session = user && (await storedSession(server, user));
+  const page = await openPage(t, server, {
+    ...options,
+    storage: { ...storage, ...session },
+  });
   await page.goto(`/app/${path}`);
   return page;
 };

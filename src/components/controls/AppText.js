@@ -1,24 +1,29 @@
 import { Text } from 'react-native';
-import { typography, useColors } from '../../constants/theme';
+import { MAX_FONT_SCALE, typography, useColors } from '../../constants/theme';
+import { enlargedText } from '../../utils/enlargedText';
 
 // `variant` names a type style and `color` a colour token.
 const AppText = ({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }) => (
   <Text
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={maxFontSizeMultiplier}
     lineBreakStrategyIOS="hangul-word"
     // Android's Text does not read aria-live.
     accessibilityLiveRegion={props['aria-live']}
-    style={[
-      typography[variant],
-      { color: useColors()[color], textAlign: align },
-      style,
-    ]}
+    style={enlargedText(
+      [
+        typography[variant],
+        { color: useColors()[color], textAlign: align },
+        style,
+      ],
+      maxFontSizeMultiplier,
+    )}
     {...props}
   />
 );

@@ -1,18 +1,31 @@
 import { TextInput } from 'react-native';
 import { font } from '../../constants/font';
-import { space, themedStyles, useColors } from '../../constants/theme';
+import {
+  MAX_FONT_SCALE,
+  space,
+  themedStyles,
+  useColors,
+} from '../../constants/theme';
+import { enlargedText } from '../../utils/enlargedText';
 
 // The text box inside a field or the search box.
-const BareInput = ({ style, ...props }) => {
+const BareInput = ({
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={useColors().muted}
       // The box grows instead, and iOS then keeps its caret above the keyboard.
       scrollEnabled={!props.multiline}
       underlineColorAndroid="transparent"
-      style={[styles.input, props.multiline && styles.multiline, style]}
+      style={enlargedText(
+        [styles.input, props.multiline && styles.multiline, style],
+        maxFontSizeMultiplier,
+      )}
       {...props}
     />
   );
