@@ -8,6 +8,7 @@ export { default as Section } from './content/Section';
 export { default as Tag } from './content/Tag';
 export { default as ValueRow } from './content/ValueRow';
 export { default as AppText } from './controls/AppText';
+export { default as BarText } from './controls/BarText';
 export { default as Button } from './controls/Button';
 export { default as Chip } from './controls/Chip';
 export { default as ChipRow } from './controls/ChipRow';

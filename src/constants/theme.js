@@ -13,7 +13,6 @@ export const space = {
 };
 export const radius = { badge: 8, control: 14, card: 16, sheet: 20, pill: 999 };
 export const TOUCH_SIZE = 44;
-export const MAX_FONT_SCALE = 2;
 
 const face = (fontSize, lineHeight, weight) => ({
   fontSize,

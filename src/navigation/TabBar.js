@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../components';
+import { AppText, BarText, Icon, Touchable } from '../components';
 import { glowShadow, radius, themedStyles } from '../constants/theme';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 
@@ -22,9 +22,11 @@ const Tab = ({ title, icon, raised, active, onPress }) => {
           color={raised ? 'onFill' : ink}
         />
       </View>
-      <AppText variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
-        {title}
-      </AppText>
+      <BarText>
+        <AppText variant="caption" color={ink}>
+          {title}
+        </AppText>
+      </BarText>
     </Touchable>
   );
 };

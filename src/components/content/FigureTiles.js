@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import AppText from '../controls/AppText';
+import BarText from '../controls/BarText';
 
 // `figures` are { label, value, caption? }, three across where they fit.
 const FigureTiles = ({ figures }) => {
@@ -9,17 +10,19 @@ const FigureTiles = ({ figures }) => {
     <View style={styles.tiles}>
       {figures.map(({ label, value, caption }) => (
         <View key={label} accessible style={styles.tile}>
-          <AppText variant="cardTitle" color="link" align="center">
-            {value}
-          </AppText>
-          <AppText variant="caption" color="soft" align="center">
-            {label}
-          </AppText>
-          {Boolean(caption) && (
-            <AppText variant="small" color="soft" align="center">
-              {caption}
+          <BarText>
+            <AppText variant="cardTitle" color="link" align="center">
+              {value}
             </AppText>
-          )}
+            <AppText variant="caption" color="soft" align="center">
+              {label}
+            </AppText>
+            {Boolean(caption) && (
+              <AppText variant="small" color="soft" align="center">
+                {caption}
+              </AppText>
+            )}
+          </BarText>
         </View>
       ))}
     </View>

@@ -48,7 +48,7 @@ const Chip = ({
 };
 
 const useStyles = themedStyles(colors => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

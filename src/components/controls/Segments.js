@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import AppText from './AppText';
+import BarText from './BarText';
 import Touchable from './Touchable';
 
 // Switches between views. `options` are { value, label }.
@@ -19,13 +20,15 @@ const Segments = ({ label, options, value, onChange, style }) => {
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.chosen]}
           >
-            <AppText
-              variant="strong"
-              color={selected ? 'onFill' : 'link'}
-              align="center"
-            >
-              {option.label}
-            </AppText>
+            <BarText>
+              <AppText
+                variant="strong"
+                color={selected ? 'onFill' : 'link'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </BarText>
           </Touchable>
         );
       })}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { themedStyles, useColors } from '../../constants/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useOverlays } from '../../stores/overlays';
+import BarText from '../controls/BarText';
 import ConfirmDialog from '../overlays/ConfirmDialog';
 import Notice from '../overlays/Notice';
 import Banners, { useBanners } from './Banners';
@@ -22,7 +23,7 @@ const AppFrame = ({ children }) => {
       <StatusBar
         barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'}
       />
-      {hasBanner && <Banners banners={banners} />}
+      <BarText>{hasBanner && <Banners banners={banners} />}</BarText>
       <CoveredEdge edge={hasBanner && 'top'}>
         <CoveredEdge edge={keyboardShown && 'bottom'}>{children}</CoveredEdge>
       </CoveredEdge>

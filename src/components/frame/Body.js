@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../constants/theme';
+import BarText from '../controls/BarText';
 import { RevealContext, useRevealer } from './reveal';
 
 // A scrolling page within the gutters. `footer` stays in view under it.
@@ -27,7 +28,11 @@ const Body = ({ ref, footer, contentStyle, children, ...props }) => {
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, clearOfHomeBar]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, clearOfHomeBar]}>
+          <BarText>{footer}</BarText>
+        </View>
+      )}
     </RevealContext.Provider>
   );
 };

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles, TOUCH_SIZE } from '../../constants/theme';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
+import BarText from '../controls/BarText';
 import IconButton from '../controls/IconButton';
 
 // A pushed screen. Its child is a Body or a PagedList; `action` is an IconButton.
@@ -14,28 +15,30 @@ const Screen = ({ title, action, children }) => {
   const navigation = useNavigation();
   return (
     <View style={styles.page}>
-      <Row
-        style={[
-          styles.header,
-          { paddingTop: useSafeAreaInsets().top + space.sm },
-        ]}
-      >
-        <IconButton
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-        <AppText
-          role="heading"
-          variant="section"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}
+      <BarText>
+        <Row
+          style={[
+            styles.header,
+            { paddingTop: useSafeAreaInsets().top + space.sm },
+          ]}
         >
-          {title}
-        </AppText>
-        <View style={styles.action}>{action}</View>
-      </Row>
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          <AppText
+            role="heading"
+            variant="section"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View style={styles.action}>{action}</View>
+        </Row>
+      </BarText>
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../constants/theme';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
+import BarText from '../controls/BarText';
 import Gradient from '../controls/Gradient';
 
 const OVERLAP = 25;
@@ -19,17 +20,25 @@ const TabScreen = ({ title, subtitle, action, overlap, children }) => {
         style={[styles.header, overlap && styles.overlapped, { paddingTop }]}
       >
         <Gradient />
-        <Row>
-          <View style={styles.words}>
-            <AppText role="heading" variant="header" color="onFill">
-              {title}
-            </AppText>
-            {Boolean(subtitle) && <AppText color="onFill">{subtitle}</AppText>}
-          </View>
-          {action}
-        </Row>
+        <BarText>
+          <Row>
+            <View style={styles.words}>
+              <AppText role="heading" variant="header" color="onFill">
+                {title}
+              </AppText>
+              {Boolean(subtitle) && (
+                <AppText color="onFill">{subtitle}</AppText>
+              )}
+            </View>
+            {action}
+          </Row>
+        </BarText>
       </View>
-      {overlap && <View style={styles.overlap}>{overlap}</View>}
+      {overlap && (
+        <View style={styles.overlap}>
+          <BarText>{overlap}</BarText>
+        </View>
+      )}
       {children}
     </View>
   );

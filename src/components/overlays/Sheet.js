@@ -8,6 +8,7 @@ import { useIsShown } from '../../hooks';
 import { useOverlays } from '../../stores/overlays';
 import Row from '../content/Row';
 import AppText from '../controls/AppText';
+import BarText from '../controls/BarText';
 import IconButton from '../controls/IconButton';
 import Notice from './Notice';
 
@@ -54,22 +55,24 @@ const OpenSheet = ({ title, height, onClose, children }) => {
         onRequestClose: () => onClose(),
       }}
     >
-      <Row style={styles.header}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="section"
-          style={styles.fill}
-        >
-          {title}
-        </AppText>
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      </Row>
+      <BarText>
+        <Row style={styles.header}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="section"
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+      </BarText>
       <SafeAreaProvider>{children}</SafeAreaProvider>
       <Notice />
     </RBSheet>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ratioText, SAFE_PCT } from '../../../../../domain/jeonse';
-import { AppText } from '../../../../components';
+import { AppText, BarText } from '../../../../components';
 import { radius, space, themedStyles } from '../../../../constants/theme';
 
 // The span drawn, in percent of the limit. A ratio beyond it rests at the end.
@@ -30,38 +30,40 @@ const RatioGauge = ({ ratio }) => {
       aria-label={t('jeonse.result.gauge', { ratio: ratioText(ratio) })}
       style={styles.gauge}
     >
-      <View style={styles.row}>
-        {BANDS.map(({ risk, size }) => (
-          <AppText
-            key={risk}
-            variant="caption"
-            color={risk}
-            align="center"
-            style={size}
-          >
-            {t(`jeonse.level.${risk}`)}
-          </AppText>
-        ))}
-      </View>
-      <View style={[styles.row, styles.track]}>
-        {BANDS.map(({ risk, size }) => (
-          <View key={risk} style={[styles.band, styles[risk], size]} />
-        ))}
-        <View style={[styles.knob, { left: `${along(ratio * 100)}%` }]} />
-      </View>
-      <View style={styles.marks}>
-        {[SAFE_PCT, LIMIT_PCT].map(pct => (
-          <AppText
-            key={pct}
-            variant="caption"
-            color="soft"
-            align="center"
-            style={[styles.mark, { left: `${along(pct)}%` }]}
-          >
-            {(pct / 100).toFixed(1)}
-          </AppText>
-        ))}
-      </View>
+      <BarText>
+        <View style={styles.row}>
+          {BANDS.map(({ risk, size }) => (
+            <AppText
+              key={risk}
+              variant="caption"
+              color={risk}
+              align="center"
+              style={size}
+            >
+              {t(`jeonse.level.${risk}`)}
+            </AppText>
+          ))}
+        </View>
+        <View style={[styles.row, styles.track]}>
+          {BANDS.map(({ risk, size }) => (
+            <View key={risk} style={[styles.band, styles[risk], size]} />
+          ))}
+          <View style={[styles.knob, { left: `${along(ratio * 100)}%` }]} />
+        </View>
+        <View style={styles.marks}>
+          {[SAFE_PCT, LIMIT_PCT].map(pct => (
+            <AppText
+              key={pct}
+              variant="caption"
+              color="soft"
+              align="center"
+              style={[styles.mark, { left: `${along(pct)}%` }]}
+            >
+              {(pct / 100).toFixed(1)}
+            </AppText>
+          ))}
+        </View>
+      </BarText>
     </View>
   );
 };
