@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readSettings } from './settings.js';
+import { outcome } from './testing/seedMarket.js';
+import { seedUser } from './testing/seedPeople.js';
 import { startTestServer } from './testing/testServer.js';
 
 test('the root leads to the app, and an unknown route is a plain 404', async t => {
@@ -9,6 +11,22 @@ test('the root leads to the app, and an unknown route is a plain 404', async t =
   const { status, body } = await call('GET /nothing');
   assert.equal(status, 404);
   assert.deepEqual(body, { code: 'not_found', message: 'Route not found' });
+});
+
+test('a body is refused if it is broken or too large, and not for being empty', async t => {
+  const server = await startTestServer(t);
+  const { token } = await seedUser(server);
+  const signOut = body =>
+    outcome(
+      server.call('POST /auth/signout', {
+        token,
+        body,
+        headers: { 'content-type': 'application/json' },
+      }),
+    );
+  assert.equal(await signOut('{'), '400 bad_request');
+  assert.equal(await signOut(`"${'a'.repeat(70_000)}"`), '413 too_large');
+  assert.equal(await signOut(''), '204');
 });
 
 const statusesFrom = async (call, clients) => {

@@ -19,7 +19,7 @@ const TABLE = {
     'GET /health', 'GET /status', 'GET /openapi.json',
     'POST /auth/signup', 'POST /auth/signin', 'POST /operator/signin',
     'GET /map/listings', 'GET /map/pins', 'GET /map/nearest', 'GET /map/places', 'GET /map/backdrop',
-    'GET /listings/:id', 'GET /offices', 'GET /offices/:id', 'GET /regions', 'GET /regions/:code',
+    'GET /listings', 'GET /listings/:id', 'GET /offices', 'GET /offices/:id', 'GET /regions', 'GET /regions/:code',
     'GET /prices', 'GET /finder',
     'GET /complexes', 'GET /complexes/:id', 'GET /complexes/:id/chart', 'GET /complexes/:id/deals',
     'GET /addresses', 'GET /assessed-price', 'GET /assessed-price/areas', 'GET /assessed-price/units',
@@ -37,9 +37,10 @@ const TABLE = {
     'GET /jeonse-checks/:id', 'PUT /jeonse-checks/:id', 'DELETE /jeonse-checks/:id',
     'GET /requests/:id', 'PUT /requests/:id', 'DELETE /requests/:id', 'PUT /proposals/:id',
   ],
+  '401 ok  404 404 ok  404 403': ['GET /proposals/:id'],
   '401 ok  ok  409 409 409 403': ['POST /offices/apply'],
   '401 403 403 ok  ok  ok  403': [
-    'GET /offices/mine', 'PUT /offices/mine', 'DELETE /offices/mine', 'GET /listings', 'GET /listings/check',
+    'GET /offices/mine', 'PUT /offices/mine', 'DELETE /offices/mine', 'GET /listings/check',
   ],
   '401 403 403 403 ok  ok  403': [
     'POST /listings', 'GET /listings/reference', 'GET /complexes/:id/areas', 'GET /requests/:id/listings',

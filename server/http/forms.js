@@ -40,7 +40,18 @@ export const readForm = (form, body) => {
   }
 };
 
-export const enforceForms = api =>
+// Some clients name JSON on every call, also on one with no body.
+const acceptEmptyJson = api => {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parse(request, text, done) : done(null)),
+  );
+};
+
+export const enforceForms = api => {
+  acceptEmptyJson(api);
   api.addHook('onRoute', route => {
     const form = route.config?.form;
     if (form) {
@@ -49,3 +60,4 @@ export const enforceForms = api =>
       };
     }
   });
+};
