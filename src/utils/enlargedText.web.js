@@ -4,6 +4,8 @@ const USUAL_PX = 16;
 const wanted =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_PX;
 
+export const deviceFontScale = () => wanted;
+
 // Sizes in pixels ignore the browser's font size setting, so it is applied
 // here as a phone applies its own.
 export const enlargedText = (style, most) => {

@@ -1,28 +1,29 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
+import { deviceFontScale } from '../../utils/enlargedText';
 import AppText from '../controls/AppText';
-import BarText from '../controls/BarText';
+
+const NARROWEST = 80;
 
 // `figures` are { label, value, caption? }, three across where they fit.
 const FigureTiles = ({ figures }) => {
   const styles = useStyles();
+  const minWidth = NARROWEST * Math.min(deviceFontScale(), 2);
   return (
     <View style={styles.tiles}>
       {figures.map(({ label, value, caption }) => (
-        <View key={label} accessible style={styles.tile}>
-          <BarText>
-            <AppText variant="cardTitle" color="link" align="center">
-              {value}
+        <View key={label} accessible style={[styles.tile, { minWidth }]}>
+          <AppText variant="cardTitle" color="link" align="center">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="soft" align="center">
+            {label}
+          </AppText>
+          {Boolean(caption) && (
+            <AppText variant="small" color="soft" align="center">
+              {caption}
             </AppText>
-            <AppText variant="caption" color="soft" align="center">
-              {label}
-            </AppText>
-            {Boolean(caption) && (
-              <AppText variant="small" color="soft" align="center">
-                {caption}
-              </AppText>
-            )}
-          </BarText>
+          )}
         </View>
       ))}
     </View>

@@ -86,7 +86,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.text,
     backgroundColor: colors.card,
   },
-  marks: { height: KNOB },
+  marks: { height: space.xl },
   mark: { position: 'absolute', width: 48, marginLeft: -24 },
 }));
 

@@ -11,17 +11,19 @@ const Headline = ({ tone, title, detail, children }) => {
   const { ink, ground, icon } = TONES[tone];
   return (
     <View style={[styles.headline, { backgroundColor: useColors()[ground] }]}>
-      <Row>
-        <Icon name={icon} size={26} color={ink} />
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="title"
-          color={ink}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+      <Row wrap spread>
+        <Row style={styles.title}>
+          <Icon name={icon} size={26} color={ink} />
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            color={ink}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </Row>
         {children}
       </Row>
       <AppText color={ink}>{detail}</AppText>
@@ -38,12 +40,14 @@ const VerdictCard = ({ result }) => {
   return (
     <Card aria-live="polite" testID="jeonse-verdict">
       <Headline tone={result.risk} title={level} detail={margin}>
-        <AppText variant="caption" color={result.risk}>
-          {t('jeonse.result.ratio')}
-        </AppText>
-        <AppText variant="figure" color={result.risk}>
-          {ratioText(result.ratio)}
-        </AppText>
+        <Row>
+          <AppText variant="caption" color={result.risk}>
+            {t('jeonse.result.ratio')}
+          </AppText>
+          <AppText variant="figure" color={result.risk}>
+            {ratioText(result.ratio)}
+          </AppText>
+        </Row>
       </Headline>
       {findings.filter(isGrave).map(finding => (
         <Headline key={finding.title} {...finding} />
@@ -69,7 +73,7 @@ const VerdictCard = ({ result }) => {
 
 const styles = StyleSheet.create({
   headline: { gap: space.xs, padding: space.md, borderRadius: radius.control },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });
 
 export default VerdictCard;
