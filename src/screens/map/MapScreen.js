@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isInBox, MAX_ZOOM } from '../../components/map/camera';
 import PinMap from '../../components/map/PinMap';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { NEAR_ZOOM } from '../../services/map';
 import { useMapFilters } from '../../stores/mapFilters';
 import BargainDock, { DOCK_HEADER_HEIGHT } from './BargainDock';
 import FilterSheet from './FilterSheet';
@@ -41,7 +42,9 @@ const MapScreen = () => {
   };
 
   const handleView = next => {
-    if (picked && !isInBox(picked, next.bbox)) {
+    // From afar, a picked complex would stand over the cluster that holds it.
+    const drewBack = next.zoom < Math.min(view?.zoom, NEAR_ZOOM);
+    if (picked && (drewBack || !isInBox(picked, next.bbox))) {
       setPicked(null);
     }
     follow(next);

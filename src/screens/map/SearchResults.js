@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Body, Card, MenuRow } from '../../components';
 import { ComplexMatches } from '../../components/ComplexSearch';
 import { boxAround } from '../../components/map/camera';
@@ -15,11 +16,15 @@ const SearchResults = ({ text, onJump }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settled = useDebounced(text.trim());
-  const places =
-    useApiQuery(['placeSearch', settled], call => searchPlaces(settled, call), {
+  const { data, isLoading } = useApiQuery(
+    ['placeSearch', settled],
+    call => searchPlaces(settled, call),
+    {
       placeholderData: keepPreviousData,
       meta: { persist: false },
-    }).data?.items ?? [];
+    },
+  );
+  const places = data?.items ?? [];
 
   const pickComplex = ({ id: complexId, name: complexName, lat, lng }) => {
     const spot = { complexId, complexName, lat, lng };
@@ -46,13 +51,20 @@ const SearchResults = ({ text, onJump }) => {
           ))}
         </Card>
       )}
-      <ComplexMatches
-        text={text}
-        hideEmpty={places.length > 0}
-        onPick={pickComplex}
-      />
+      {/* Places that came later would push a complex from under the finger. */}
+      <View style={isLoading && styles.waiting}>
+        <ComplexMatches
+          text={text}
+          hideEmpty={places.length > 0}
+          onPick={pickComplex}
+        />
+      </View>
     </Body>
   );
 };
+
+const styles = StyleSheet.create({
+  waiting: { display: 'none' },
+});
 
 export default SearchResults;
