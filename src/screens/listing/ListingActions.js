@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Row } from '../../components';
-import { space } from '../../constants/theme';
+import { radius, space, themedStyles } from '../../constants/theme';
 import { dial } from '../../utils/dial';
 
 const ListingActions = ({ listing }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + space.md;
   const navigation = useNavigation();
   const { dealType, priceKrw, areaM2, type, dongCode, complex } = listing;
 
@@ -25,7 +27,7 @@ const ListingActions = ({ listing }) => {
     });
 
   return (
-    <Row style={styles.bar}>
+    <Row style={[styles.bar, { marginBottom }]}>
       {dealType === 'sale' && (
         <Button
           compact
@@ -55,14 +57,23 @@ const ListingActions = ({ listing }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  bar: { alignItems: 'stretch' },
+const useStyles = themedStyles(colors => ({
+  // The page scrolls under its top corners.
+  bar: {
+    alignItems: 'stretch',
+    marginTop: -radius.sheet,
+    marginHorizontal: space.md,
+    padding: space.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 14px ${colors.pinShadow}`,
+  },
   button: {
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 52,
     paddingHorizontal: space.sm,
   },
-});
+}));
 
 export default ListingActions;

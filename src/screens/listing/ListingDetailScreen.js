@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Body, EmptyState, QueryState, Screen } from '../../components';
 import PinMap from '../../components/map/PinMap';
-import { space, themedStyles } from '../../constants/theme';
+import { radius, space, themedStyles } from '../../constants/theme';
 import { useApiQuery } from '../../hooks';
 import { fetchListing } from '../../services/listings';
 import AdItems from './AdItems';
@@ -23,28 +23,28 @@ const ListingPage = ({ listing }) => {
   const { id, lat, lng } = listing;
   const placed = lat !== null;
   return (
-    <Body
-      contentStyle={styles.content}
-      footer={<ListingActions listing={listing} />}
-    >
-      {placed && (
-        <PinMap
-          interactive={false}
-          pins={[{ id, lat, lng }]}
-          camera={{ lat, lng, zoom: MAP_ZOOM }}
-          covered={MAP_COVERED}
-          style={styles.map}
-        />
-      )}
-      <View style={[styles.page, placed && styles.risen]}>
-        <ListingSummary listing={listing} />
-        {listing.averageKrw !== null && <TodaysPrice listing={listing} />}
-        {listing.comparableCount > 0 && <Evidence listing={listing} />}
-        <RecentDeals listing={listing} />
-        <AdItems listing={listing} />
-        <ListingOffice office={listing.office} />
-      </View>
-    </Body>
+    <>
+      <Body contentStyle={styles.content}>
+        {placed && (
+          <PinMap
+            interactive={false}
+            pins={[{ id, lat, lng }]}
+            camera={{ lat, lng, zoom: MAP_ZOOM }}
+            covered={MAP_COVERED}
+            style={styles.map}
+          />
+        )}
+        <View style={[styles.page, placed && styles.risen]}>
+          <ListingSummary listing={listing} />
+          {listing.averageKrw !== null && <TodaysPrice listing={listing} />}
+          {listing.comparableCount > 0 && <Evidence listing={listing} />}
+          <RecentDeals listing={listing} />
+          <AdItems listing={listing} />
+          <ListingOffice office={listing.office} />
+        </View>
+      </Body>
+      <ListingActions listing={listing} />
+    </>
   );
 };
 
@@ -80,7 +80,7 @@ const ListingDetailScreen = ({ route, navigation }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  content: { gap: 0, padding: 0 },
+  content: { gap: 0, padding: 0, paddingBottom: radius.sheet },
   map: { height: 160 },
   page: {
     gap: space.xl,
