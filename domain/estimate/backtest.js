@@ -1,6 +1,6 @@
 // Walks forward a month at a time, and scores the 12-month average and today's
-// price on the same sales. A complex is {type, regionName, sales}, with its
-// uncancelled sales.
+// price on the same sales. A complex is {type, regionName, completionYear,
+// sales}, with its uncancelled sales.
 import { addDays, addMonths } from '../dates.js';
 import {
   BARGAIN_PCT,
@@ -26,21 +26,22 @@ export const predictMonth = (complexes, cutOff) => {
   const known = { ...comparablePeriod(cutOff), to: addDays(cutOff, -1) };
   const month = { from: cutOff, to: addDays(addMonths(cutOff, 1), -1) };
 
+  const asKnown = complex => ({ ...complex, sales: salesIn(complex, known) });
   const evidenceOf = district => {
     const evidence = noEvidence(cutOff);
     for (const complex of district.complexes) {
-      addEvidence(evidence, salesIn(complex, known));
+      addEvidence(evidence, asKnown(complex));
     }
     return evidence;
   };
   const predict = (complex, model) => {
-    const history = salesIn(complex, known);
+    const history = asKnown(complex);
     const priceOf = pricerFor(model, history, known);
     return salesIn(complex, month)
       .filter(sale => !sale.direct)
       .map(sale => ({
         sale,
-        tally: tallyOf(comparableSales(history, sale.areaCm2, known)),
+        tally: tallyOf(comparableSales(history.sales, sale.areaCm2, known)),
         estimate: priceOf(sale, sale.dealDate),
       }))
       .filter(({ tally }) => tally.count >= MIN_COMPARABLES);

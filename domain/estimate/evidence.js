@@ -9,7 +9,12 @@ import {
   observe,
 } from './observations.js';
 import { agreement, meanOf } from './statistics.js';
-import { eachLevelTerm, TERM_COUNT, traitsOf } from './terms.js';
+import {
+  complexTraitsOf,
+  eachLevelTerm,
+  TERM_COUNT,
+  traitsOf,
+} from './terms.js';
 
 const EARLIER_SALES = 8;
 // A larger jump in log price is a slip or a special deal, and not the market.
@@ -69,14 +74,15 @@ const record = (evidence, { terms, change, weight }) => {
   }
 };
 
-// Adds one complex's sales of the 12 months before the evidence's date.
-export const addEvidence = (evidence, sales) => {
-  const ordinary = observe(sales, evidence.date).filter(isOrdinary);
+// Adds a complex, with its sales of the 12 months before the evidence's date.
+export const addEvidence = (evidence, complex) => {
+  const complexTraits = complexTraitsOf(complex, evidence.date);
+  const ordinary = observe(complex.sales, evidence.date).filter(isOrdinary);
   if (ordinary.at(-1)?.dealDate > evidence.latestSaleDate) {
     evidence.latestSaleDate = ordinary.at(-1).dealDate;
   }
   for (const alike of byAreaType(ordinary)) {
-    const traits = traitsOf(alike, sales.length);
+    const traits = traitsOf(alike, complexTraits);
     for (let index = 1; index < alike.length; index += 1) {
       const earlier = alike.slice(Math.max(index - EARLIER_SALES, 0), index);
       const comparison = compare(alike[index], earlier, traits);

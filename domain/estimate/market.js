@@ -35,13 +35,13 @@ const stiffness = ({ index, traits, floorSales }) => {
 };
 
 const PROVINCE = stiffness({
-  index: { sales: 30, momentum: 0.85 },
-  traits: { sales: 100, momentum: 0.85 },
+  index: { sales: 30, momentum: 0.95 },
+  traits: { sales: 100, momentum: 0.95 },
   floorSales: 2,
 });
 const DISTRICT = stiffness({
   index: { sales: 1000, momentum: 0.7 },
-  traits: { sales: 1000, momentum: 0.85 },
+  traits: { sales: 3000, momentum: 0.95 },
   floorSales: 300,
 });
 

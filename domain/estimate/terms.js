@@ -9,11 +9,16 @@ const DAYS_PER_MONTH = 30.5;
 const MONTHS_BACK = 12;
 const FLOOR_BAND_TOPS = [0, 1, 2, 3, 5, 9, 14, 19, 29, Infinity];
 
-const MIDDLING = { priceKrw: 650_000_000, areaCm2: 660_000, salesAYear: 20 };
+const MIDDLING = {
+  priceKrw: 650_000_000,
+  areaCm2: 660_000,
+  salesAYear: 20,
+  ageYears: 18,
+};
 const DEAR_KRW = 1_000_000_000;
 
-// The index and the four traits of `traitsOf`.
-export const SERIES_COUNT = 5;
+// The index and the five traits of `traitsOf`.
+export const SERIES_COUNT = 6;
 // Twelve months back, the model's date, and a month ahead.
 export const MONTH_COUNT = MONTHS_BACK + 2;
 export const FLOOR_START = SERIES_COUNT * MONTH_COUNT;
@@ -29,16 +34,26 @@ export const floorTerm = floor =>
     ? FLOOR_START + FLOOR_BAND_TOPS.findIndex(top => floor <= top)
     : TERM_COUNT - 1;
 
+// The traits that all homes of a complex share. New buildings and those old
+// enough to be rebuilt move alike, and apart from the middle-aged.
+export const complexTraitsOf = ({ sales, completionYear }, modelDate) => {
+  const age = Number(modelDate.slice(0, 4)) - completionYear;
+  return [
+    Math.log(sales.length / MIDDLING.salesAYear) / 2,
+    completionYear ? Math.abs(age - MIDDLING.ageYears) / 20 - 0.5 : 0,
+  ];
+};
+
 // Dear and cheap, large and small, much and little traded homes do not move
 // together. This is how much of each series applies to the homes of `sales`.
-export const traitsOf = (sales, salesInComplex) => {
+export const traitsOf = (sales, complexTraits) => {
   const logPrice = meanOf(sales, sale => sale.logPrice);
   return [
     1,
     logPrice - Math.log(MIDDLING.priceKrw),
     Math.max(logPrice - Math.log(DEAR_KRW), 0),
     meanOf(sales, sale => sale.logArea) - Math.log(MIDDLING.areaCm2),
-    Math.log(salesInComplex / MIDDLING.salesAYear) / 2,
+    ...complexTraits,
   ];
 };
 

@@ -15,15 +15,21 @@ import {
   observe,
 } from './observations.js';
 import { agreement, meanOf, medianOf, sumOf } from './statistics.js';
-import { floorTerm, levelAt, monthOf, traitsOf } from './terms.js';
+import {
+  complexTraitsOf,
+  floorTerm,
+  levelAt,
+  monthOf,
+  traitsOf,
+} from './terms.js';
 
 const OLDEST_MARKET_MONTHS = 6;
 const LONGEST_FORECAST_MONTHS = 1.5;
 
-const OWN_TREND = { months: 4, stiffness: 2, reach: 0.1 };
+const OWN_TREND = { months: 2, stiffness: 2, reach: 0.1 };
 const WEIGHT = {
   months: 9,
-  marketMove: 0.1,
+  marketMove: 0.2,
   areaCm2: 10_000,
   otherLayout: 0.5,
   reach: 0.1,
@@ -40,13 +46,13 @@ const RANGE = {
 
 // How far the complex, in all its sizes, has lately run ahead of its market.
 // Gives that lead for any month.
-const ownTrend = (model, sales, latestMonth) => {
+const ownTrend = (model, sales, complexTraits, latestMonth) => {
   const recency = month =>
     Math.exp(Math.min(month - latestMonth, 0) / OWN_TREND.months);
   let covariance = 0;
   let variance = OWN_TREND.stiffness;
   for (const alike of byAreaType(sales)) {
-    const traits = traitsOf(alike, sales.length);
+    const traits = traitsOf(alike, complexTraits);
     const points = alike.map(sale => ({
       x: recency(sale.month),
       y:
@@ -165,17 +171,18 @@ const priceFrom = (quotes, model) => {
   };
 };
 
-// `sales` are one complex's in `period`, uncancelled and of every size. Returns
-// a function that prices a home ({areaCm2, floor}) there on a day, or gives null
-// where the evidence is too little or too old.
-export const pricerFor = (model, sales, period) => {
-  if (!model?.latestSaleDate || sales.length < MIN_COMPARABLES) {
+// `complex` is {completionYear, sales}, with its uncancelled sales of every size
+// in `period`. Returns a function that prices a home ({areaCm2, floor}) there on
+// a day, or gives null where the evidence is too little, too old or at odds.
+export const pricerFor = (model, complex, period) => {
+  if (!model?.latestSaleDate || complex.sales.length < MIN_COMPARABLES) {
     return () => null;
   }
-  const observed = observe(sales, model.date);
+  const observed = observe(complex.sales, model.date);
   const latestMonth = monthOf(model.latestSaleDate, model.date);
   const lastUsableDate = addMonths(model.latestSaleDate, OLDEST_MARKET_MONTHS);
-  const leadAt = ownTrend(model, observed, latestMonth);
+  const complexTraits = complexTraitsOf(complex, model.date);
+  const leadAt = ownTrend(model, observed, complexTraits, latestMonth);
 
   return (home, today) => {
     const comparables = comparableSales(observed, home.areaCm2, period);
@@ -187,7 +194,7 @@ export const pricerFor = (model, sales, period) => {
       return null;
     }
     const month = monthOf(today, model.date);
-    const traits = traitsOf(comparables, sales.length);
+    const traits = traitsOf(comparables, complexTraits);
     const marketAt = when => levelAt(model, when, traits) + leadAt(when);
     const marketNow = marketAt(
       Math.min(month, latestMonth + LONGEST_FORECAST_MONTHS),

@@ -19,16 +19,20 @@ const pricersOf = async (db, today, salesByComplex) => {
   const complexes = salesByComplex.size
     ? await db
         .selectFrom('complexes')
-        .select(['id', 'type', 'regionName'])
+        .select(['id', 'type', 'regionName', 'completionYear'])
         .where('id', 'in', [...salesByComplex.keys()])
         .execute()
     : [];
   const models = complexes.length ? await modelsOf(db, complexes) : [];
   const period = comparablePeriod(today);
   return new Map(
-    complexes.map(({ id }, index) => [
+    complexes.map(({ id, completionYear }, index) => [
       id,
-      pricerFor(models[index], salesByComplex.get(id), period),
+      pricerFor(
+        models[index],
+        { completionYear, sales: salesByComplex.get(id) },
+        period,
+      ),
     ]),
   );
 };

@@ -27,13 +27,13 @@ const presentSale = ({ dealDate, areaCm2, floor, priceKrw, direct }) => ({
 
 // Worked out afresh, so that the figures agree with the deals shown beside them
 // even between a load and its refresh.
-const workings = async ({ db, clock }, row) => {
+const workings = async ({ db, clock }, row, complex) => {
   const today = clock.today();
   const period = comparablePeriod(today);
   const [sales] = (await salesByComplex(db, [row.complexId], period)).values();
-  const [model] = await modelsOf(db, [row]);
+  const [model] = await modelsOf(db, [complex]);
   const comparables = comparableSales(sales, row.areaCm2, period);
-  const price = pricerFor(model, sales, period)(row, today);
+  const price = pricerFor(model, { ...complex, sales }, period)(row, today);
   const latestSaleDate = model?.latestSaleDate || null;
   return {
     comparableCount: comparables.length,
@@ -66,7 +66,7 @@ export const listingDetail = async (store, row) => {
   });
   return {
     ...presentListing(row),
-    ...(forSale ? await workings(store, row) : { evidence: null }),
+    ...(forSale ? await workings(store, row, complex) : { evidence: null }),
     available: Boolean(row.available),
     complex,
     office,

@@ -17,7 +17,7 @@ export const readSaleFiles = async (paths, { clock, type }) => {
     });
     const rows = await db
       .selectFrom('complexes')
-      .select(['id', 'type', 'regionName'])
+      .select(['id', 'type', 'regionName', 'completionYear'])
       .orderBy('id')
       .execute();
     const complexes = [];

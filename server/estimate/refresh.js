@@ -39,7 +39,15 @@ const readEvidence = async (db, { complexes }, today) => {
   const evidence = noEvidence(today);
   for (const some of slicesOf(complexes, COMPLEXES_PER_READ)) {
     const sales = await salesByComplex(db, some, comparablePeriod(today));
-    sales.forEach(ofComplex => addEvidence(evidence, ofComplex));
+    const rows = await db
+      .selectFrom('complexes')
+      .select(['id', 'completionYear'])
+      .where('id', 'in', some)
+      .orderBy('id')
+      .execute();
+    for (const { id, completionYear } of rows) {
+      addEvidence(evidence, { completionYear, sales: sales.get(id) });
+    }
   }
   return evidence;
 };

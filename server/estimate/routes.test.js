@@ -55,7 +55,15 @@ test('a listing comes with exactly the sales behind its average, and the last 5 
 });
 
 test("the walk ends at the same today's price as the listing's row shows", async () => {
-  const complex = await seedTradedComplex(server);
+  const complex = await seedTradedComplex(server, { completionYear: 1980 });
+  await seedDeals(
+    server,
+    complex,
+    [90, 150, 210, 270].map(days => ({
+      dealDate: daysAgo(days),
+      priceKrw: (500 - days / 3) * M,
+    })),
+  );
   const listing = await seedListing(server, office, complex);
   await refreshFigures(server);
 
