@@ -13,7 +13,7 @@ const DealRow = ({ deal, style }) => {
     deal.floor && floorText(t, deal.floor),
   ];
   return (
-    <Row accessible testID="deal-row" style={[styles.row, style]}>
+    <Row wrap accessible testID="deal-row" style={[styles.row, style]}>
       <View style={styles.words}>
         <AppText>{format.date(deal.dealDate)}</AppText>
         <AppText variant="small" color="soft">
@@ -31,7 +31,7 @@ const DealRow = ({ deal, style }) => {
 
 const styles = StyleSheet.create({
   row: { minHeight: 48 },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default DealRow;
