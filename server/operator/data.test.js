@@ -6,23 +6,16 @@ import { salesCsv, zipOf } from '../testing/dataFiles.js';
 import {
   COORDINATES,
   DONGS,
+  listAt450,
   SALES,
   startOperator,
   UNTYPED_SALES,
 } from '../testing/operator.js';
 import { needsRealData, referencePath } from '../testing/realData.js';
 import { assessedCsv } from '../testing/seedAssessed.js';
-import { seedListing } from '../testing/seedListings.js';
 import { done, outcome } from '../testing/seedMarket.js';
-import { seedOffice } from '../testing/seedPeople.js';
 
 const MAP = 'GET /map/listings?bbox=126,37,128,38';
-
-const listAt450 = async server => {
-  const [complex] = await server.items('GET /complexes?q=한빛');
-  await seedListing(server, await seedOffice(server), complex);
-  return complex;
-};
 
 test('an upload reports each file under the name it was sent with, and keeps none', async t => {
   const { upload, leftovers } = await startOperator(t);

@@ -4,8 +4,9 @@ import path from 'node:path';
 import { withLoadLock } from '../loader/loadLock.js';
 import { eventually } from './commands.js';
 import { dongsText, salesCsv } from './dataFiles.js';
+import { seedListing } from './seedListings.js';
 import { done } from './seedMarket.js';
-import { seedOperator } from './seedPeople.js';
+import { seedOffice, seedOperator } from './seedPeople.js';
 import { CHEONGUN } from './seedPlaces.js';
 import { startTestServer } from './testServer.js';
 
@@ -20,6 +21,13 @@ export const SALES = salesCsv([{ 층: '3' }, { 층: '7' }, { 층: '11' }]);
 export const COORDINATES = `주소,위도,경도\n${CHEONGUN.fullName} 1-15,37.5665,126.978\n`;
 
 export const UNTYPED_SALES = SALES.replace(/^.*\n/, '');
+
+// Lists a flat of the uploaded 한빛마을, and gives that complex.
+export const listAt450 = async server => {
+  const [complex] = await server.items('GET /complexes?q=한빛');
+  await seedListing(server, await seedOffice(server), complex);
+  return complex;
+};
 
 // `files` is a list of [name, content].
 export const postFiles = async ({ address, token }, files, query = '') => {

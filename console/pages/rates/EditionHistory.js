@@ -51,6 +51,8 @@ const columnsOf = (t, shape, onStartFrom) => ({
 
 const EditionHistory = ({ shape, editions, onStartFrom }) => {
   const { t } = useTranslation();
+  // It also covers the time before its date.
+  const firstShipped = editions.findLast(({ id }) => !id);
   return (
     <Panel title={t('rates.history')}>
       <Table
@@ -58,7 +60,7 @@ const EditionHistory = ({ shape, editions, onStartFrom }) => {
         columns={columnsOf(t, shape, onStartFrom)}
         rows={editions.map((edition, index) => ({
           ...edition,
-          previous: editions[index + 1],
+          previous: editions[index + 1] ?? (edition.id && firstShipped),
         }))}
       />
     </Panel>

@@ -22,6 +22,10 @@ const TableEditor = ({ name, editions, today }) => {
     ({ round }, edition) => ({ ...edition, round: round + 1 }),
     { ...current, round: 0 },
   );
+  // The form does not go on showing an edition that was withdrawn.
+  if (!editions.some(({ id }) => id === base.id)) {
+    setBase(current);
+  }
   const shape = RATE_TABLES[name].schema.describe();
   const scheduled = editions.findLast(({ status }) => status === 'scheduled');
   const startFrom = edition => {
