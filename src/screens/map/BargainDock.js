@@ -3,7 +3,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, View } from 'react-native';
-import { AppText, Chip, IconButton, Row, Sheet } from '../../components';
+import {
+  AppText,
+  BarText,
+  Chip,
+  IconButton,
+  Row,
+  Sheet,
+} from '../../components';
 import { radius, space, themedStyles, useColors } from '../../constants/theme';
 import BargainList from './BargainList';
 import ListGuide from './ListGuide';
@@ -93,49 +100,53 @@ const BargainDock = ({
     <Animated.View style={[styles.dock, { height: drag.height }]}>
       <View testID="dock-handle" {...drag.panHandlers} style={styles.top}>
         <View style={styles.handle} />
-        <Row gap="xs">
-          <View style={styles.fill}>
-            <Row>
-              <AppText
-                role="heading"
-                variant="section"
-                numberOfLines={1}
-                style={styles.shrink}
-              >
-                {title}
-              </AppText>
-              {list.isPlaceholderData && list.isFetching && (
-                <ActivityIndicator
-                  aria-label={t('common.loading')}
-                  color={colors.fill}
-                />
-              )}
-            </Row>
-            {order}
-          </View>
-          {picked ? (
+        <BarText>
+          <Row gap="xs">
+            <View style={styles.fill}>
+              <Row>
+                <AppText
+                  role="heading"
+                  variant="section"
+                  numberOfLines={1}
+                  style={styles.shrink}
+                >
+                  {title}
+                </AppText>
+                {list.isPlaceholderData && list.isFetching && (
+                  <ActivityIndicator
+                    aria-label={t('common.loading')}
+                    color={colors.fill}
+                  />
+                )}
+              </Row>
+              {order}
+            </View>
+            {picked ? (
+              <IconButton
+                icon="close"
+                label={t('map.list.unpick')}
+                onPress={onUnpick}
+              />
+            ) : (
+              rankSwitch
+            )}
             <IconButton
-              icon="close"
-              label={t('map.list.unpick')}
-              onPress={onUnpick}
+              icon="chevron-up"
+              variant="plain"
+              label={t(lowered ? 'map.list.raise' : 'map.list.expand')}
+              onPress={() => (lowered ? onLower(false) : setOpen(true))}
             />
-          ) : (
-            rankSwitch
-          )}
-          <IconButton
-            icon="chevron-up"
-            variant="plain"
-            label={t(lowered ? 'map.list.raise' : 'map.list.expand')}
-            onPress={() => (lowered ? onLower(false) : setOpen(true))}
-          />
-        </Row>
+          </Row>
+        </BarText>
       </View>
       {!open && !lowered && rows()}
       <Sheet visible={open} title={title} onClose={close}>
-        <Row spread style={styles.sheetBar}>
-          {order}
-          {rankSwitch}
-        </Row>
+        <BarText>
+          <Row spread style={styles.sheetBar}>
+            {order}
+            {rankSwitch}
+          </Row>
+        </BarText>
         {rows({
           header: <ListGuide rank={rank} />,
           initialScrollIndex:

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PROPERTY_TYPES } from '../../../domain/fields';
-import { AppText, ChoiceChips, IconButton, Row } from '../../components';
+import {
+  AppText,
+  BarText,
+  ChoiceChips,
+  IconButton,
+  Row,
+} from '../../components';
 import { ComplexSearchBox } from '../../components/ComplexSearch';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useIsShown } from '../../hooks';
@@ -41,57 +47,64 @@ const MapToolbar = ({ filters, onFilters, onMoreFilters, onJump }) => {
 
   return (
     <View style={[styles.bar, searching && styles.covering, { paddingTop }]}>
-      <Row style={styles.inset}>
-        <ComplexSearchBox
-          label={t('map.search.label')}
-          placeholder={t('map.search.label')}
-          value={text}
-          onChangeText={setText}
-          style={styles.search}
-        />
-        {!searching && (
-          <View>
-            <IconButton
-              variant="floating"
-              icon="options-outline"
-              color={filterCount ? 'link' : 'text'}
-              label={t(filterCount ? 'map.filters.set' : 'map.filters.title', {
-                number: filterCount,
-              })}
-              onPress={onMoreFilters}
-            />
-            {filterCount > 0 && (
-              <View aria-hidden style={styles.badge}>
-                <AppText
-                  variant="caption"
-                  color="onFill"
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {filterCount}
-                </AppText>
-              </View>
-            )}
-          </View>
-        )}
-      </Row>
+      <BarText>
+        <Row style={styles.inset}>
+          <ComplexSearchBox
+            label={t('map.search.label')}
+            placeholder={t('map.search.label')}
+            value={text}
+            onChangeText={setText}
+            style={styles.search}
+          />
+          {!searching && (
+            <View>
+              <IconButton
+                variant="floating"
+                icon="options-outline"
+                color={filterCount ? 'link' : 'text'}
+                label={t(
+                  filterCount ? 'map.filters.set' : 'map.filters.title',
+                  {
+                    number: filterCount,
+                  },
+                )}
+                onPress={onMoreFilters}
+              />
+              {filterCount > 0 && (
+                <View aria-hidden style={styles.badge}>
+                  <AppText
+                    variant="caption"
+                    color="onFill"
+                    maxFontSizeMultiplier={1.2}
+                  >
+                    {filterCount}
+                  </AppText>
+                </View>
+              )}
+            </View>
+          )}
+        </Row>
+      </BarText>
       {searching ? (
         <SearchResults text={text} onJump={jump} />
       ) : (
-        <ChoiceChips
-          scroll
-          floating
-          label={t('map.type')}
-          options={[
-            { label: t('map.allTypes') },
-            ...PROPERTY_TYPES.map(value => ({
-              value,
-              label: t(`common.propertyType.${value}`),
-            })),
-          ]}
-          value={filters.type}
-          onChange={type => onFilters({ ...filters, type })}
-          style={styles.inset}
-        />
+        <BarText>
+          <ChoiceChips
+            scroll
+            floating
+            label={t('map.type')}
+            options={[
+              { label: t('map.allTypes') },
+              ...PROPERTY_TYPES.map(value => ({
+                value,
+                label: t(`common.propertyType.${value}`),
+              })),
+            ]}
+            value={filters.type}
+            onChange={type => onFilters({ ...filters, type })}
+            style={styles.inset}
+          />
+        </BarText>
       )}
     </View>
   );
