@@ -47,6 +47,7 @@ test('files past each limit are refused within a 512 MB heap', async t => {
     [workbook({ [SHEET]: '<a><a><row/>'.repeat(1e6) }), /nested/],
     ['{"features":[]}'.padEnd(LIMITS.geoJsonBytes + 1), /GeoJSON.*32 MB/],
     ['{"features":'.padEnd(LIMITS.geoJsonBytes, '['), /1,000,000 points/],
+    ['{"features":['.padEnd(7e6, '0,'), /1,000,000 points/],
   ];
   const files = [];
   for (const [contents] of cases) {

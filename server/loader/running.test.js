@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { openStore } from '../db/store.js';
+import { isPostgres } from '../db/dialect.js';
 import {
   BARE_LOAD,
   salesCsv,
@@ -127,21 +127,31 @@ test('a load that fails at its last step leaves nothing for the next to publish'
   assert.equal((await store.all('dealRows')).length, 1);
 });
 
+// Has writes of deals fail as on a full disk, and gives what undoes that.
+const fillDisk = async db => {
+  if (isPostgres(db)) {
+    await sql`
+      create function fail() returns trigger language plpgsql as 'begin raise disk_full; end';
+      create trigger fail before insert on "dealRows" for each row execute function fail()
+    `.execute(db);
+    return sql`drop function fail cascade`;
+  }
+  const { rows } = await sql`pragma page_count`.execute(db);
+  await sql`pragma max_page_count = ${sql.lit(rows[0].page_count + 60)}`.execute(
+    db,
+  );
+  return sql`pragma max_page_count = 1000000`;
+};
+
 test('a full disk is named, and the load works once there is room', async t => {
-  const store = {
-    ...(await startLoadStore(t)),
-    db: await openStore({}),
-    location: {},
-  };
-  const limitPages = count =>
-    sql`pragma max_page_count = ${sql.lit(count)}`.execute(store.db);
-  const { rows } = await sql`pragma page_count`.execute(store.db);
-  const file = await writeDataFile(store, salesCsv(manySales(5000)));
-  await limitPages(rows[0].page_count + 60);
-  assert.match((await loadFiles(store, [file]))[0].error, /disk is full/);
-  assert.deepEqual(await shownData(store.db), []);
-  await limitPages(1_000_000);
-  assert.equal((await loadFiles(store, [file]))[0].added, 5000);
+  const { db, load, all } = await startLoadStore(t);
+  const file = salesCsv(manySales(5000));
+  const makeRoom = await db.transaction().execute(fillDisk);
+  const { errorCode, error } = await load(file);
+  assert.deepEqual([errorCode, await all('deals')], ['disk_full', []]);
+  assert.match(error, /disk is full/);
+  await db.transaction().execute(trx => makeRoom.execute(trx));
+  assert.equal((await load(file)).added, 5000);
 });
 
 test('20 kills at random moments leave no file half loaded', async t => {

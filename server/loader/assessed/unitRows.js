@@ -47,6 +47,7 @@ const BUILDING_COLUMNS = [
   'roadAddress',
   'year',
 ];
+const BUILDINGS_REMEMBERED = 10_000;
 const LOT_PREFIXES = ['', '산'];
 const MAX_LOT_NUMBER = 9999;
 const MAX_AREA_M2 = 10_000;
@@ -105,6 +106,7 @@ export const unitReader = at => {
   const building = remembering(
     BUILDING_COLUMNS.map(name => at[name]),
     readBuilding,
+    BUILDINGS_REMEMBERED,
   );
   const block = remembering(at.block, cell => labelCell(cell, '동명'));
   const door = remembering(at.door, cell => labelCell(cell, '호명'));

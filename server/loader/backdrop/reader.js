@@ -6,6 +6,7 @@ import { storeRows, sweepRows } from '../storeRows.js';
 import { readFeature } from './features.js';
 
 const MAX_CREDIT_LENGTH = 100;
+const MOST_COMMAS_PER_POINT = 3;
 const CREDIT_BY_TRACE = [
   [/openstreetmap|odbl|overpass|"osm_id"/i, '© OpenStreetMap contributors'],
   [/data\.seoul\.go\.kr/, '서울특별시'],
@@ -18,12 +19,21 @@ const creditOf = ({ attribution }, text) =>
     ? cleanText(attribution).slice(0, MAX_CREDIT_LENGTH)
     : CREDIT_BY_TRACE.find(([trace]) => trace.test(text))?.[1];
 
-const parse = text => {
-  // Parsed, a list or object takes some thirty times the room of its brackets.
-  const opener = /[[{]/g;
-  for (let count = 1; opener.test(text); count++) {
-    checkCount('The GeoJSON file', 'points', count, LIMITS.geoJsonPoints);
+const countOf = (pattern, text) => {
+  let count = 0;
+  while (pattern.test(text)) {
+    count += 1;
   }
+  return count;
+};
+
+const parse = text => {
+  // Parsed, a list, object or number takes many times the room of its text.
+  const points = Math.max(
+    countOf(/[[{]/g, text),
+    countOf(/,/g, text) / MOST_COMMAS_PER_POINT,
+  );
+  checkCount('The GeoJSON file', 'points', points, LIMITS.geoJsonPoints);
   try {
     return JSON.parse(text);
   } catch (error) {

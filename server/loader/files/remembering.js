@@ -3,7 +3,7 @@
 // would need a new string for every look-up; this table compares a Row's codes.
 import { LIMITS } from '../limits.js';
 
-const USUAL_CAPACITY = 50_000;
+const USUAL_CAPACITY = 130_000;
 const USUAL_CELL_LENGTH = 10;
 const FNV_PRIME = 16_777_619;
 const GOLDEN_RATIO = 0x9e3779b1;
