@@ -134,7 +134,10 @@ test('each criterion narrows the count, by its fields or its slider', async t =>
 
   await button(page, '24-pyeong (59m²)').click();
   await tab(page, 'List').click();
-  await rowNamed(page, /^한빛마을.*59\.9m².*₩400M 3 rooms \(estimated\)$/).waitFor();
+  await rowNamed(
+    page,
+    /^한빛마을.*59\.9m².*₩400M 3 rooms \(estimated\)$/,
+  ).waitFor();
 });
 
 test('a reversed range says so, and no match leads back to the conditions', async t => {

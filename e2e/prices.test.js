@@ -67,13 +67,10 @@ test('a complex found by name shows its prices, and opens both checks filled in'
   await button(page, 'Back').click();
   await button(page, 'Check jeonse risk').click();
   assert.equal(await field(page, 'Exclusive area').inputValue(), '59.9');
-  assert.equal(
-    await addressBox(page).inputValue(),
-    `${CHEONGUN.fullName} 1`,
-  );
+  assert.equal(await addressBox(page).inputValue(), `${CHEONGUN.fullName} 1`);
 });
 
-test("a complex pages through its deals, and its listings lead to their office", async t => {
+test('a complex pages through its deals, and its listings lead to their office', async t => {
   const { server, big } = await startWithComplexes(t);
   await seedDeals(
     server,

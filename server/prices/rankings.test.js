@@ -70,6 +70,7 @@ test('cancelled, jeonse, old and future deals count nowhere', async t => {
     [topPrice[0].priceKrw, mostTrades[0].saleCount, saleCount],
     [500e6, 2, 4],
   );
+  assert.equal(mostTrades[0].directCount, 1);
 });
 
 test('a rise needs two sales of one area type in each period', async t => {

@@ -36,7 +36,11 @@ export const summariseComplex = (complex, deals, periods) => {
   });
   const top = ofYear.reduce((a, b) => (dearestFirst(a, b) > 0 ? b : a));
   const rise = largestRise(sales, periods);
-  const recentCount = dealsIn(ofYear, periods.recent).length;
+  const recent = dealsIn(ofYear, periods.recent);
+  const trades = {
+    saleCount: recent.length,
+    directCount: sumOf(recent, 'direct'),
+  };
   return {
     ...tallyOf(ofYear),
     sumCm2: sumOf(ofYear, 'areaCm2'),
@@ -51,7 +55,7 @@ export const summariseComplex = (complex, deals, periods) => {
       }),
     ],
     biggestRise: rise ? [entry(rise)] : [],
-    mostTrades: recentCount ? [entry({ saleCount: recentCount })] : [],
+    mostTrades: recent.length ? [entry(trades)] : [],
   };
 };
 

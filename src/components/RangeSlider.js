@@ -26,15 +26,13 @@ const renderThumb = () => <Thumb />;
 const RangeSlider = ({ stops, range, onChange, testID }) => {
   const colors = useColors();
   const lastPosition = stops.length + 1;
-  const positionOf = (value, open) => {
-    const distances = stops.map(stop => Math.abs(stop - value));
-    return Number.isFinite(value)
-      ? distances.indexOf(Math.min(...distances)) + 1
-      : open;
-  };
+  const { min, max } = range ?? {};
+  // A typed end that falls between two stops rests on the outer one.
   const positions = [
-    positionOf(range?.min, 0),
-    positionOf(range?.max, lastPosition),
+    Number.isFinite(min) ? stops.filter(stop => stop <= min).length : 0,
+    Number.isFinite(max)
+      ? stops.filter(stop => stop < max).length + 1
+      : lastPosition,
   ];
   const move = (moved, thumb) => {
     if (moved[thumb] !== positions[thumb]) {

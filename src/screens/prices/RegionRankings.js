@@ -31,7 +31,12 @@ const Ranking = ({ name, entries, period, onOpen }) => {
 
   const describe = entry => {
     if (name === 'mostTrades') {
-      return { figure: text.deals(entry.saleCount) };
+      return {
+        figure: text.deals(entry.saleCount),
+        detail:
+          entry.directCount &&
+          t('prices.directCount', { shown: format.count(entry.directCount) }),
+      };
     }
     if (name === 'biggestRise') {
       const change = [

@@ -154,7 +154,9 @@ test("a saved filter opens as the finder's list, and as pins", async () => {
 
 test('offline, conditions cannot be saved', async () => {
   await renderScreen(FinderScreen, { user, offline: true });
-  expect(screen.getByRole('button', { name: 'Save conditions' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Save conditions' }),
+  ).toBeDisabled();
 });
 
 test('a saved filter is spelt out, and is deleted only after a question', async () => {

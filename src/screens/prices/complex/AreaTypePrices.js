@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import {
   AppText,
   Card,
-  FigureTiles,
   QueryState,
   Section,
+  ValueRow,
 } from '../../../components';
 import DealsChart from '../../../components/charts/DealsChart';
 import { useApiQuery, useFormat } from '../../../hooks';
 import { fetchComplexChart } from '../../../services/complexes';
+import Rule from '../Rule';
 import { joinFacts, useFigureText } from '../useFigureText';
 
 const PriceChart = ({ complexId, areaType }) => {
@@ -54,6 +55,9 @@ const AreaTypePrices = ({ complex, unit }) => {
   const format = useFormat();
   const text = useFigureText();
   const contracts = { deals: text.deals(unit.jeonseCount) };
+  const jeonseBasis = unit.renewalsOnly
+    ? t('prices.complex.renewalsOnly', contracts)
+    : t('prices.complex.newContracts', contracts);
   return (
     <>
       <Card>
@@ -80,29 +84,20 @@ const AreaTypePrices = ({ complex, unit }) => {
             ])}
           </AppText>
         </View>
-        <FigureTiles
-          figures={[
-            {
-              label: t('prices.complex.jeonse'),
-              value: format.won(unit.jeonseKrw),
-            },
-            {
-              label: t('finder.criteria.jeonseRatio'),
-              value: text.ratio(unit.jeonseRatio),
-            },
-            {
-              label: t('finder.criteria.gapKrw'),
-              value: format.won(unit.gapKrw),
-            },
-          ]}
+        <Rule />
+        <ValueRow
+          label={t('prices.complex.jeonse')}
+          value={format.won(unit.jeonseKrw)}
+          caption={unit.jeonseCount > 0 && jeonseBasis}
         />
-        {unit.jeonseCount > 0 && (
-          <AppText variant="small" color="muted">
-            {unit.renewalsOnly
-              ? t('prices.complex.renewalsOnly', contracts)
-              : t('prices.complex.newContracts', contracts)}
-          </AppText>
-        )}
+        <ValueRow
+          label={t('finder.criteria.jeonseRatio')}
+          value={text.ratio(unit.jeonseRatio)}
+        />
+        <ValueRow
+          label={t('prices.complex.gap')}
+          value={format.won(unit.gapKrw)}
+        />
       </Card>
       <PriceChart complexId={complex.id} areaType={unit.areaType} />
     </>

@@ -21,6 +21,9 @@ import AreaTypePrices from './AreaTypePrices';
 import ComplexChecks from './ComplexChecks';
 import { ListingsPreview, ListingsSheet } from './ComplexListings';
 
+// More would push the price off a small screen.
+const MAX_WRAPPED_CHIPS = 12;
+
 const mostTraded = areaTypes =>
   [...areaTypes].sort(
     (a, b) => b.saleCount - a.saleCount || b.jeonseCount - a.jeonseCount,
@@ -55,6 +58,7 @@ const ComplexView = ({ complex, firstType }) => {
       {unit && (
         <>
           <ChoiceChips
+            scroll={areaTypes.length > MAX_WRAPPED_CHIPS}
             label={t('prices.complex.areaType')}
             options={areaTypes.map(({ areaType }) => ({
               value: areaType,

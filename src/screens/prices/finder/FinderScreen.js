@@ -11,6 +11,7 @@ import {
   Form,
   IconButton,
   QueryState,
+  Row,
   Screen,
   Segments,
 } from '../../../components';
@@ -101,7 +102,7 @@ const Finder = ({ navigation, start, filters }) => {
             editing ? ifValid(() => setView(next)) : setView(next)
           }
         />
-        <ChipRow scroll>
+        <Row>
           <Button
             compact
             variant="text"
@@ -111,15 +112,19 @@ const Finder = ({ navigation, start, filters }) => {
             onPress={() => ifValid(() => setNaming(true))}
             style={styles.save}
           />
-          {filters.map(filter => (
-            <Chip
-              key={filter.id}
-              title={filter.name}
-              selected={sameConditions(filter, form.values)}
-              onPress={() => load(filter)}
-            />
-          ))}
-        </ChipRow>
+          <View style={styles.chips}>
+            <ChipRow scroll>
+              {filters.map(filter => (
+                <Chip
+                  key={filter.id}
+                  title={filter.name}
+                  selected={sameConditions(filter, form.values)}
+                  onPress={() => load(filter)}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        </Row>
       </View>
       {editing && (
         <Form form={form}>
@@ -187,6 +192,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.card,
   },
+  chips: { flex: 1 },
   save: { paddingHorizontal: space.xs },
 }));
 

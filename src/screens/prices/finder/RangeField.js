@@ -49,7 +49,7 @@ const RangeEnd = ({ criterion, end, title }) => {
       aria-label={`${title} ${label}`}
       placeholder={t('finder.any')}
       unit={t(`finder.units.${criterion}`)}
-      readBack={number !== null && readBack?.(number)}
+      hint={number !== null && readBack?.(number)}
       keyboardType={criterion === 'gapKrw' ? SIGNED_KEYPAD : 'decimal-pad'}
       style={styles.end}
       {...inputProps}

@@ -1,4 +1,4 @@
-const PIN_WIDTH = 100;
+const PIN_WIDTH = 108;
 // In points of longitude: in Korea a degree north is a quarter longer on screen.
 const PIN_HEIGHT = 42;
 
