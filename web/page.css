@@ -31,6 +31,12 @@ body [dir] {
   overflow-wrap: anywhere;
 }
 
+/* As on a phone, text in a row shrinks only when its style says so. */
+:where(body [dir]) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
 /* The frame around a field shows its focus. */
 input,
 textarea {

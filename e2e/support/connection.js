@@ -12,3 +12,18 @@ export const keptOnDevice = (page, words) =>
     wanted => localStorage.getItem('answers')?.includes(wanted),
     words,
   );
+
+// A return to the foreground reloads the screen, and so causes a new write.
+export const allKeptOnDevice = async page => {
+  const now = await page.evaluate(() => Date.now());
+  await page.dispatchEvent('body', 'visibilitychange');
+  await page.waitForFunction(
+    since => JSON.parse(localStorage.getItem('answers'))?.timestamp >= since,
+    now,
+  );
+};
+
+export const failApi = page =>
+  page.route(isApiCall, route =>
+    route.fulfill({ status: 500, json: { code: 'server_error' } }),
+  );
