@@ -26,7 +26,7 @@ export const operatorRoutes = async app => {
     }
     const limit = BEST_MATCHES;
     const complexes = await searchComplexes({ q, limit });
-    const offices = await searchOffices(db.selectFrom('offices'), q, { limit });
+    const offices = await searchOffices(db, q, { limit });
     // No row has the id 0, which keeps a list from being empty.
     const idsWith = (column, records) =>
       db

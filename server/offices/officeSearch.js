@@ -13,9 +13,9 @@ const NUMBER = numberOf('offices');
 const startsWith = (key, start) =>
   sql`(${key} >= ${start} and ${key} < ${start + LAST_CHARACTER})`;
 
-// The first `limit` matches among `offices`, a query with nothing selected, as
-// { key, id } in that order. `after` is the [key, id] to go on from.
-export const searchOffices = (offices, text, { limit, after }) => {
+// The first `limit` matches, as { key, id } in that order. `after` is the
+// [key, id] to go on from, and `only` a further condition.
+export const searchOffices = (db, text, { limit, after, only }) => {
   // The stores' lower() changes A to Z alone.
   const name = text
     .normalize('NFC')
@@ -23,15 +23,27 @@ export const searchOffices = (offices, text, { limit, after }) => {
     .replace(/[A-Z]/g, letter => letter.toLowerCase());
   const number = tidyRegistrationNo(text).replaceAll('-', '') || name;
 
-  const matches = (key, start) =>
-    offices
-      .select([key.as('key'), 'offices.id'])
-      .where(startsWith(key, start))
-      .$if(Boolean(after), later =>
-        later.where(sql`(${key}, offices.id) > (${after[0]}, ${after[1]})`),
-      );
-  return matches(NAME, name)
-    .unionAll(matches(NUMBER, number).where(sql`not ${startsWith(NAME, name)}`))
+  const matches = (key, condition) =>
+    db
+      .selectFrom(
+        db
+          .selectFrom('offices')
+          .select([key.as('key'), 'id'])
+          .where(condition)
+          .$if(Boolean(only), offices => offices.where(only))
+          .$if(Boolean(after), later =>
+            later.where(sql`(${key}, id) > (${after[0]}, ${after[1]})`),
+          )
+          .orderBy('key')
+          .orderBy('id')
+          .limit(limit)
+          .as('matches'),
+      )
+      .selectAll();
+  const named = startsWith(NAME, name);
+  const numbered = sql`${startsWith(NUMBER, number)} and not ${named}`;
+  return matches(NAME, named)
+    .unionAll(matches(NUMBER, numbered))
     .orderBy('key')
     .orderBy('id')
     .limit(limit)

@@ -48,15 +48,12 @@ const inState = state => where =>
           : where('offices.refusal', '=', state),
       );
 
-const withState = (offices, state) =>
-  state ? offices.where(inState(state)) : offices;
-
 const pageOfMatches = async (db, clock, { state, q, limit, cursor }) => {
-  const matches = await searchOffices(
-    withState(db.selectFrom('offices'), state),
-    q,
-    { limit: limit + 1, after: readCursor(cursor, ['string', 'integer']) },
-  );
+  const matches = await searchOffices(db, q, {
+    limit: limit + 1,
+    after: readCursor(cursor, ['string', 'integer']),
+    only: state && inState(state),
+  });
   const { items, next } = pageOf(matches, limit, ({ key, id }) => [key, id]);
   const offices = selectForReview(db, clock);
   return { items: await rowsInOrderOf(items, offices, 'offices.id'), next };
@@ -66,7 +63,9 @@ export const listForReview = async (db, clock, query) => {
   const { items, next } = query.q
     ? await pageOfMatches(db, clock, query)
     : await pageById(
-        withState(selectForReview(db, clock), query.state),
+        selectForReview(db, clock).$if(Boolean(query.state), offices =>
+          offices.where(inState(query.state)),
+        ),
         'offices.id',
         query,
       );

@@ -67,18 +67,19 @@ export const listCandidates = async (db, clock, agent, requestId, paging) => {
   const wanted = await findLocalRequest(db, agent, requestId);
   requireOpen(clock, wanted);
   const misses = missesOf(wanted);
+  const missCount = sql.join(
+    misses.map(([, missed]) => missed),
+    sql` + `,
+  );
   const { items, next } = await pageByRank(
     db
       .selectFrom('listings')
-      .innerJoin('complexes', 'complexes.id', 'listings.complexId')
       .select('listings.id')
       .where('officeId', '=', agent.officeId)
       .where('status', '=', 'active')
       .where(isOnOffer(clock)),
-    sql.join(
-      misses.map(([, missed]) => missed),
-      sql` + `,
-    ),
+    // Given a join, PostgreSQL reads every complex.
+    sql`(select ${missCount} from complexes where complexes.id = "complexId")`,
     'listings.id',
     paging,
   );

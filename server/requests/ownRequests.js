@@ -67,7 +67,13 @@ export const readOwnRequest = async (db, clock, userId, id) => {
 export const listOwnRequests = async (db, clock, user, paging) => {
   const { items, next } = await pageByRank(
     selectRequests(db).where('userId', '=', user.id),
-    db.case().when(isOpen(clock)).then(0).else(1).end(),
+    // Closed ones go last. One just matched keeps its place on the screen.
+    db
+      .case()
+      .when(isOpen(clock).or('requests.status', '=', 'matched'))
+      .then(0)
+      .else(1)
+      .end(),
     'requests.id',
     paging,
   );

@@ -252,3 +252,16 @@ test("the office's listings come best match first, page after page", async t => 
   );
   assert.equal(second.next, null);
 });
+
+test('closed requests are listed last, and a matched one keeps its place', async t => {
+  const { ask, accept, close, ids, rivalProposal, seeker } = await start(t);
+  const open = await done(ask());
+  const matched = await done(ask());
+  const closed = await done(close(await done(ask())));
+  await done(accept(await rivalProposal(matched)));
+  assert.deepEqual(await ids(seeker, 'GET /requests'), [
+    matched.id,
+    open.id,
+    closed.id,
+  ]);
+});
