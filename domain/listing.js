@@ -119,3 +119,21 @@ export const listingEditForm = listingFields
 
 export const statusMayBecome = (from, to) =>
   LISTING_STATUSES.indexOf(to) >= LISTING_STATUSES.indexOf(from);
+
+export const MANWON = 10_000;
+const SMALLEST_LUMP_SUM_KRW = 1_000_000;
+
+// Other listing sites take 만원, so 35000 gets typed for 3억 5,000만 and 80 for a
+// rent. Gives a listing's or request's first amount that is too small for won.
+export const amountTypedInManwon = values => {
+  const asked = values.dealType === 'monthly' ? MANWON : SMALLEST_LUMP_SUM_KRW;
+  const smallest = {
+    depositKrw: SMALLEST_LUMP_SUM_KRW,
+    priceKrw: asked,
+    budgetMax: asked,
+    maintenanceFeeKrw: MANWON,
+  };
+  return Object.keys(smallest)
+    .filter(name => values[name] > 0 && values[name] < smallest[name])
+    .map(name => values[name])[0];
+};

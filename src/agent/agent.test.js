@@ -44,7 +44,9 @@ const renderAsAgent = (Screen, params, routes) =>
 
 const press = async words => {
   const target = await screen.findByText(words);
-  await act(async () => fireEvent.press(target));
+  await act(async () => {
+    fireEvent.press(target);
+  });
 };
 
 const type = (label, text) =>
@@ -136,4 +138,17 @@ test('a rejected application is shown with its reason, to correct', async () => 
   });
   await screen.findByText('폐업');
   expect(screen.getByLabelText('Office name')).toHaveDisplayValue(office.name);
+});
+
+test('a jeonse deposit typed in 만원 is questioned, though it has no average', async () => {
+  const { calls } = await renderAsAgent(ListingFormScreen, { listingId: 7 });
+  await press('Jeonse');
+  await type('Jeonse deposit', '35000');
+  await press('Save');
+  await screen.findByText(/For ₩350M, enter 350,000,000/);
+  await press('Change it');
+  expect(bodyOf(calls, 'PUT /listings/7')).toBeUndefined();
+  await press('Save');
+  await press('It is right');
+  expect(bodyOf(calls, 'PUT /listings/7').priceKrw).toBe(35_000);
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, SignInGate } from '../../components';
+import { EmptyState, LoadingState, Screen, SignInGate } from '../../components';
 import { useUser } from '../../hooks';
 import { useOwnOffice } from '../hooks/useOwnOffice';
 
@@ -10,8 +10,10 @@ const AgentScreen = ({ children, ...props }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const office = useOwnOffice().data;
+  const { data: office, isLoading, isFetched } = useOwnOffice();
   const blocked = !user?.officeId || office?.verified === false;
+  // Only the first try waits: a later one must not take a form off the screen.
+  const content = isLoading && !isFetched ? <LoadingState /> : children;
 
   return (
     <Screen {...props}>
@@ -27,7 +29,7 @@ const AgentScreen = ({ children, ...props }) => {
             }}
           />
         ) : (
-          children
+          content
         )}
       </SignInGate>
     </Screen>

@@ -70,15 +70,17 @@ const KnownAreas = ({ complexId }) => {
   );
   return (
     data?.items.length > 0 && (
-      <ChoiceChips
-        label={t('agent.form.knownAreas')}
-        options={data.items.map(({ areaM2 }) => ({
-          value: areaM2,
-          label: format.m2(areaM2),
-        }))}
-        value={value}
-        onChange={setValue}
-      />
+      <Field hint={t('agent.form.knownAreas')}>
+        <ChoiceChips
+          label={t('agent.form.knownAreas')}
+          options={data.items.map(({ areaM2 }) => ({
+            value: areaM2,
+            label: format.m2(areaM2),
+          }))}
+          value={value}
+          onChange={setValue}
+        />
+      </Field>
     )
   );
 };

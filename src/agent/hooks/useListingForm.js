@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SUSPICIOUS_PCT } from '../../../domain/discount';
 import { listingForm } from '../../../domain/listing';
 import { useDiscardGuard, useForm, useFormat } from '../../hooks';
+import { useUnitQuestion } from '../../screens/requests/useUnitQuestion';
 import { askToConfirm, notify } from '../../stores/overlays';
 import { formValues } from '../formValues';
 import { createListing, editListing } from '../services/listings';
@@ -14,6 +15,7 @@ export const useListingForm = listing => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const unitsAreMeant = useUnitQuestion();
 
   const send = (values, confirmPrice) => {
     // Blanks are sent too: in an edit they clear what was there.
@@ -36,6 +38,7 @@ export const useListingForm = listing => {
         }),
         confirmLabel: t('agent.form.confirm.keep'),
         cancelLabel: t('agent.form.confirm.change'),
+        destructive: true,
       });
       return meant && send(values, true);
     });
@@ -45,7 +48,7 @@ export const useListingForm = listing => {
     initialValues: formValues(listingForm, listing ?? NEW_LISTING),
     saves: true,
     onSubmit: async values => {
-      if (await sendIfMeant(values)) {
+      if ((await unitsAreMeant(values)) && (await sendIfMeant(values))) {
         notify(t('agent.form.saved'));
         if (listing) {
           navigation.goBack();

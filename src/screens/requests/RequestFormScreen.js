@@ -23,6 +23,7 @@ import { createRequest } from '../../services/requests';
 import { notify } from '../../stores/overlays';
 import DealTypeField, { RENT_STEPS_KRW } from './DealTypeField';
 import SizeFields from './SizeFields';
+import { useUnitQuestion } from './useUnitQuestion';
 
 const BLANK = {
   dongCodes: [],
@@ -38,11 +39,15 @@ const BLANK = {
 
 const RequestFormScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const unitsAreMeant = useUnitQuestion();
   const form = useForm({
     schema: requestForm,
     initialValues: BLANK,
     saves: true,
     onSubmit: async values => {
+      if (!(await unitsAreMeant(values))) {
+        return;
+      }
       await createRequest(values);
       notify(t('requests.form.sent'));
       navigation.popTo('Tabs', {
