@@ -29,12 +29,14 @@ export const noEvidence = date => ({
   latestSaleDate: '',
   comparisons: 0,
   changeSum: 0,
+  // Symmetric, so only the lower triangle is filled.
   termProducts: Array.from({ length: TERM_COUNT }, zeros),
   changeProducts: zeros(),
 });
 
 // Shared by every comparison, since there are millions of them.
 const scratch = zeros();
+const usedTerms = new Int32Array(TERM_COUNT);
 
 const compare = (sale, earlier, traits) => {
   const terms = scratch.fill(0);
@@ -58,18 +60,16 @@ const compare = (sale, earlier, traits) => {
 const record = (evidence, { terms, change, weight }) => {
   evidence.comparisons += 1;
   evidence.changeSum += Math.abs(change);
-  const used = [];
-  for (let term = 0; term < TERM_COUNT; term += 1) {
-    if (terms[term]) {
-      used.push(term);
-    }
-  }
-  for (const row of used) {
-    const weighted = weight * terms[row];
-    const products = evidence.termProducts[row];
-    evidence.changeProducts[row] += weighted * change;
-    for (const column of used) {
-      products[column] += weighted * terms[column];
+  let count = 0;
+  for (let row = 0; row < TERM_COUNT; row += 1) {
+    if (terms[row]) {
+      usedTerms[count++] = row;
+      const weighted = weight * terms[row];
+      const products = evidence.termProducts[row];
+      evidence.changeProducts[row] += weighted * change;
+      for (let at = 0; at < count; at += 1) {
+        products[usedTerms[at]] += weighted * terms[usedTerms[at]];
+      }
     }
   }
 };

@@ -63,6 +63,15 @@ export const provincesOf = markets =>
     ({ market }) => provinceOf(market),
   );
 
+const productsOf = ({ termProducts }) =>
+  new Matrix(
+    termProducts.map((sums, row) =>
+      sums.map((sum, column) =>
+        column > row ? termProducts[column][row] : sum,
+      ),
+    ),
+  );
+
 const rounded = value => Math.round(value * 1e5) / 1e5;
 
 // The model of each district, from the evidence of all in one province.
@@ -70,7 +79,7 @@ export const fitProvince = districts => {
   const products = PROVINCE.clone();
   const changes = Matrix.zeros(TERM_COUNT, 1);
   for (const evidence of districts) {
-    products.add(new Matrix(evidence.termProducts));
+    products.add(productsOf(evidence));
     changes.add(Matrix.columnVector(evidence.changeProducts));
   }
   const shared = solve(products, changes);
@@ -80,7 +89,7 @@ export const fitProvince = districts => {
     .at(-1);
 
   return districts.map(evidence => {
-    const own = new Matrix(evidence.termProducts);
+    const own = productsOf(evidence);
     const unexplained = Matrix.columnVector(evidence.changeProducts).sub(
       own.mmul(shared),
     );
