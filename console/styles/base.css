@@ -36,6 +36,7 @@ h1,
 .figure {
   font-size: 22px;
   font-weight: 800;
+  line-height: 1.3;
 }
 
 h2 {

@@ -152,6 +152,16 @@ legend {
   font-weight: 600;
 }
 
+@media (width < 480px) {
+  .spread > .segments {
+    width: 100%;
+
+    button {
+      padding: 0 6px;
+    }
+  }
+}
+
 @media (pointer: coarse) {
   .segments button,
   .chip {
