@@ -30,7 +30,7 @@ const DealRow = ({ deal, style }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48 },
+  row: { minHeight: 48, alignContent: 'center' },
   words: { flexGrow: 1, flexShrink: 1 },
 });
 
