@@ -14,7 +14,7 @@ const ListingButtons = ({ listing, onMore }) => {
   });
 
   return (
-    <Row>
+    <Row wrap>
       {listing.status !== 'closed' && (
         <Button
           compact
