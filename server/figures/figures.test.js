@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { withLoadLock } from '../loader/loadLock.js';
 import { seedListing } from '../testing/seedListings.js';
 import { seedOffice } from '../testing/seedPeople.js';
 import { seedComplex, seedDeals } from '../testing/seedPlaces.js';
@@ -96,11 +97,13 @@ test('edits and a second load during a long refresh all end up right', async t =
       });
     }
   };
+  const refresh = () =>
+    withLoadLock(server, locked => refreshFigures({ db: locked, clock }));
   const loadMore = async () => {
     await seedDeals(server, complex, [{ priceKrw: 100 * M }]);
-    await refreshFigures(server);
+    await refresh();
   };
-  await Promise.all([refreshFigures(server), edit(), loadMore()]);
+  await Promise.all([refresh(), edit(), loadMore()]);
 
   const [edited, ...others] = await read();
   assert.equal(edited.discountPct, 40);

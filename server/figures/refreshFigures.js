@@ -60,7 +60,7 @@ export const figuresAreDue = async ({ db, clock }) =>
 
 // Brings every subject's stored figures up to date: those of stale complexes,
 // or all of them on a new day. The marks that ask for this are cleared last, so
-// a refresh that is cut short is simply due again.
+// a refresh that is cut short is simply due again. Call it under the load lock.
 export const refreshFigures = async ({ db, clock }) => {
   const store = { db, clock };
   const date = clock.today();
