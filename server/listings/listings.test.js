@@ -164,6 +164,8 @@ test('guests page through public listings, and an agent sees all of their own', 
   assert.deepEqual(await found(`q=${closed.id}`), [closed.id]);
   assert.equal((await found('q=마을')).length, 4);
   assert.equal((await found('q=한빛 공인')).length, 4);
+  assert.deepEqual(await found('q=마을&hidden=true'), [hidden.id]);
+  assert.deepEqual(await found(`q=마을&limit=1&cursor=${next}`), [hidden.id]);
   assert.deepEqual(await found('q=_'), []);
   await done(as(operator, `POST /operator/listings/${hidden.id}/unhide`));
   assert.deepEqual(await ids(GUEST, ofOffice), [last.id, hidden.id, first.id]);

@@ -1,41 +1,58 @@
 import { sql } from 'kysely';
 import { logAction } from '../accounts/operatorLog.js';
+import { presentListing, selectListings } from '../figures/listingQuery.js';
 import { pageQuery } from '../http/paging.js';
 import { fields, id, idParams, shortText } from '../http/schemas.js';
+import { pageById, rowsInOrderOf } from '../offices/listQueries.js';
 import { searchOffices } from '../offices/officeSearch.js';
 import { inTurn } from '../offices/turn.js';
 import { complexSearch } from '../search/complexSearch.js';
 import { updateListing } from './listingChanges.js';
-import {
-  pageOfListings,
-  readListing,
-  selectListingsWith,
-} from './listingReads.js';
+import { pageOfListings, readListing } from './listingReads.js';
 
 // A search covers this many complexes, and as many offices.
 const BEST_MATCHES = 10;
+
+// No row has the id 0, which keeps the list from being empty.
+const idsOf = records => [0, ...records.map(record => record.id)];
+
+const narrowed = (query, { officeId, hidden }) =>
+  query
+    .$if(Boolean(officeId), listings =>
+      listings.where('officeId', '=', officeId),
+    )
+    .$if(hidden !== undefined, listings =>
+      // A literal, so that the index of hidden listings applies.
+      listings.where('hiddenByOperator', '=', sql.lit(Number(hidden))),
+    );
 
 export const operatorRoutes = async app => {
   const { db, clock } = app;
   const searchComplexes = complexSearch(app);
 
-  const idsMatching = async q => {
-    const typedId = /^#?(\d{1,15})$/.exec(q.trim())?.[1];
+  const matching = async q => {
+    const typedId = /^#?(\d{1,15})$/.exec(q)?.[1];
     if (typedId) {
-      return [Number(typedId)];
+      return where => where('id', '=', Number(typedId));
     }
     const limit = BEST_MATCHES;
-    const complexes = await searchComplexes({ q, limit });
-    const offices = await searchOffices(db, q, { limit });
-    // No row has the id 0, which keeps a list from being empty.
-    const idsWith = (column, records) =>
-      db
-        .selectFrom('listings')
-        .select('id')
-        .where(column, 'in', [0, ...records.map(record => record.id)]);
-    return idsWith('complexId', complexes).unionAll(
-      idsWith('officeId', offices),
+    const complexIds = idsOf(await searchComplexes({ q, limit }));
+    const officeIds = idsOf(await searchOffices(db, q, { limit }));
+    return where =>
+      where('complexId', 'in', complexIds).or('officeId', 'in', officeIds);
+  };
+
+  const search = async query => {
+    const { items, next } = await pageById(
+      narrowed(db.selectFrom('listings').select('id'), query).where(
+        await matching(query.q.trim()),
+      ),
+      // By the bare id, a store may walk all listings in order to find a page.
+      sql`id + 0`,
+      query,
     );
+    const rows = await rowsInOrderOf(items, selectListings(db), 'listings.id');
+    return { items: rows.map(presentListing), next };
   };
 
   const setHidden = (hiddenByOperator, action, summary) => ({
@@ -67,21 +84,10 @@ export const operatorRoutes = async app => {
         }),
       },
     },
-    async ({ query }) => {
-      const { q, officeId, hidden } = query;
-      const found = q?.trim() && (await idsMatching(q));
-      return pageOfListings(
-        selectListingsWith(db, { officeId })
-          .$if(hidden !== undefined, listings =>
-            // A literal, so that the index of hidden listings applies.
-            listings.where('hiddenByOperator', '=', sql.lit(Number(hidden))),
-          )
-          .$if(Boolean(found), listings =>
-            listings.where('listings.id', 'in', found),
-          ),
-        query,
-      );
-    },
+    ({ query }) =>
+      query.q?.trim()
+        ? search(query)
+        : pageOfListings(narrowed(selectListings(db), query), query),
   );
 
   app.post(
