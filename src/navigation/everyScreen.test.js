@@ -10,6 +10,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../../App';
 import { queryClient } from '../services/queryCache';
 import { useLastRegion } from '../stores/lastRegion';
@@ -56,11 +57,6 @@ const askServer =
 const routeOf = ({ path }) =>
   findFocusedRoute(getStateFromPath(`app/${path}`, linking.config));
 
-const sizeOf = ({ props }) => ({
-  width: 360,
-  height: props.testID === 'map' ? 640 : 100,
-});
-
 // Maps and charts draw only once they know their size.
 const layOut = () =>
   screen.root
@@ -68,7 +64,7 @@ const layOut = () =>
     .forEach(view =>
       fireEvent(view, 'layout', {
         persist: () => {},
-        nativeEvent: { layout: { x: 0, y: 0, ...sizeOf(view) } },
+        nativeEvent: { layout: { x: 0, y: 0, ...Dimensions.get('window') } },
       }),
     );
 
