@@ -13,8 +13,8 @@ const RankedRow = ({ place, title, figure, details }) => (
       {place}
     </AppText>
     <View style={styles.words}>
-      <Row spread style={styles.heading}>
-        <AppText variant="cardTitle" style={styles.words}>
+      <Row spread wrap style={styles.heading}>
+        <AppText variant="cardTitle" style={styles.title}>
           {title}
         </AppText>
         <AppText variant="cardTitle" color="link">
@@ -33,7 +33,9 @@ const RankedRow = ({ place, title, figure, details }) => (
 const styles = StyleSheet.create({
   place: { minWidth: 16 },
   words: { flex: 1 },
-  heading: { alignItems: 'flex-start' },
+  heading: { alignItems: 'flex-start', rowGap: 0 },
+  // In large text the figure drops to a line of its own.
+  title: { flex: 1, minWidth: '50%' },
 });
 
 export default RankedRow;
