@@ -113,3 +113,20 @@ test('a reversed or unreadable range names its field', async () => {
     assert.deepEqual(Object.keys((await find(query)).fields), ['maxRooms']);
   }
 });
+
+test('a search by rooms counts listings past the first batch read at a start', async t => {
+  const fresh = await startTestServer(t);
+  const office = await seedOffice(fresh);
+  for (let made = 0; made < 210; made += 1) {
+    const complex = await seedComplex(fresh);
+    await seedListing(fresh, office, complex, { rooms: 5 });
+    if (made >= 208) {
+      await seedDeals(fresh, complex, [{ priceKrw: 500e6 }]);
+    }
+  }
+  await refreshFigures(fresh);
+  const restarted = await startTestServer(t, { env: fresh.env });
+  const { body } = await restarted.call('GET /finder?minRooms=5');
+  await restarted.app.close();
+  assert.equal(body.count, 2);
+});

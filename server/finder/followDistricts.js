@@ -31,7 +31,8 @@ const withRooms = (columns, listed) => {
   return { ...columns, rooms, roomsEstimated };
 };
 
-// Gives a function that resolves to each district's columns, by its code.
+// Gives a function that resolves to each district's columns, by its code. For
+// some seconds after a start their rooms are estimates, unless it `needsRooms`.
 export const followDistricts = app => {
   const { db } = app;
   const closing = new AbortController();
@@ -43,6 +44,7 @@ export const followDistricts = app => {
 
   const rooms = followRooms(db, {
     signal,
+    onComplete: () => versions.clear(),
     async onChange(ids) {
       (await districtsOf(db, ids)).forEach(code => versions.delete(code));
     },
@@ -75,12 +77,20 @@ export const followDistricts = app => {
     });
   const current = app.versions.cached(['prices', 'listings'], advance);
 
+  const completeRooms = async () => {
+    while (!rooms.isComplete()) {
+      await advance();
+    }
+    await turn.waitForUnlock();
+  };
+
   const follow = async () => {
     while (!signal.aborted) {
       try {
         const pause = behind ? BACKLOG_PAUSE_MS : IDLE_MS;
         await sleep(pause, null, { signal, ref: false });
         await (behind ? advance() : current());
+        await completeRooms();
       } catch {
         // The next request meets the failure again, and reports it.
       }
@@ -91,5 +101,10 @@ export const followDistricts = app => {
     closing.abort();
     await following;
   });
-  return current;
+  return async ({ needsRooms }) => {
+    if (needsRooms) {
+      await completeRooms();
+    }
+    return current();
+  };
 };

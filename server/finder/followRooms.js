@@ -12,6 +12,12 @@ const selectChanges = (db, direction) =>
     .orderBy('version', direction)
     .orderBy('listingId', direction);
 
+const latestChange = async db =>
+  (await selectChanges(db, 'desc').limit(1).executeTakeFirst()) ?? {
+    version: 0,
+    listingId: 0,
+  };
+
 const changesAfter = (db, { version, listingId }) =>
   selectChanges(db, 'asc')
     .where(({ eb, refTuple, tuple }) =>
@@ -30,10 +36,13 @@ const listedComplexesAfter = (db, complexId) =>
     .limit(BATCH)
     .execute();
 
+// `onComplete` is called when every complex has been read once. After that,
 // `onChange` is told the ids of complexes whose counts are about to change.
-export const followRooms = (db, { signal, onChange }) => {
+export const followRooms = (db, { signal, onComplete, onChange }) => {
   const listed = new Map();
   let position;
+  let lastRead = 0;
+  let complete = false;
 
   const reread = async rows => {
     const ids = [...new Set(rows.map(row => row.complexId))];
@@ -41,26 +50,30 @@ export const followRooms = (db, { signal, onChange }) => {
     const changed = ids.filter(
       id => `${fresh.get(id)}` !== `${listed.get(id)}`,
     );
-    if (position && changed.length) {
+    if (complete && changed.length) {
       await onChange(changed);
     }
     changed.forEach(id => listed.set(id, fresh.get(id)));
     await nextTurn(null, { signal });
   };
 
-  const readAll = async () => {
-    const latest = await selectChanges(db, 'desc').limit(1).executeTakeFirst();
-    let rows = await listedComplexesAfter(db, 0);
-    while (rows.length) {
-      await reread(rows);
-      rows = await listedComplexesAfter(db, rows.at(-1).complexId);
+  const readNextComplexes = async () => {
+    const rows = await listedComplexesAfter(db, lastRead);
+    await reread(rows);
+    lastRead = rows.at(-1)?.complexId;
+    complete = rows.length < BATCH;
+    if (complete) {
+      onComplete();
     }
-    return latest ?? { version: 0, listingId: 0 };
   };
 
-  // Takes in one batch of changes, and tells whether more are waiting.
+  // Takes in one batch, and tells whether more are waiting.
   const advance = async () => {
-    position ??= await readAll();
+    position ??= await latestChange(db);
+    if (!complete) {
+      await readNextComplexes();
+      return true;
+    }
     const changes = await changesAfter(db, position);
     if (changes.length) {
       await reread(changes);
@@ -69,5 +82,5 @@ export const followRooms = (db, { signal, onChange }) => {
     return changes.length === BATCH;
   };
 
-  return { listed, advance };
+  return { listed, advance, isComplete: () => complete };
 };

@@ -45,7 +45,10 @@ export default async app => {
         }),
       },
     },
-    async ({ query }) => findComplexes(app, await currentDistricts(), query),
+    async ({ query }) => {
+      const needsRooms = 'minRooms' in query || 'maxRooms' in query;
+      return findComplexes(app, await currentDistricts({ needsRooms }), query);
+    },
   );
 
   app.get(
