@@ -8,8 +8,9 @@ import { createBargainIndex } from './bargainIndex.js';
 
 // About a millisecond's work.
 const BATCH = 100;
-// Until the index is whole, no map request can be answered between batches.
-const FIRST_BATCH = 1000;
+// After a start the search indexes take turns with this one, and the app's first
+// screen should not wait for them.
+const FIRST_BATCH = 5000;
 const SWEEP_BATCH = 2000;
 const CATCH_UP_MS = 250;
 
