@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Row } from '../../components';
+import { BarText, Button, Row } from '../../components';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { dial } from '../../utils/dial';
 
@@ -27,33 +27,35 @@ const ListingActions = ({ listing }) => {
     });
 
   return (
-    <Row style={[styles.bar, { marginBottom }]}>
-      {dealType === 'sale' && (
+    <BarText>
+      <Row style={[styles.bar, { marginBottom }]}>
+        {dealType === 'sale' && (
+          <Button
+            compact
+            title={t('prices.complex.calculate')}
+            style={styles.button}
+            onPress={calculate}
+          />
+        )}
+        {/* Officetels have no assessed price to check against. */}
+        {dealType === 'jeonse' && type !== 'officetel' && (
+          <Button
+            compact
+            title={t('prices.complex.checkJeonse')}
+            style={styles.button}
+            onPress={checkJeonse}
+          />
+        )}
         <Button
           compact
-          title={t('prices.complex.calculate')}
+          variant="call"
+          icon="call"
+          title={t('offices.contact')}
           style={styles.button}
-          onPress={calculate}
+          onPress={() => dial(listing.office.phone)}
         />
-      )}
-      {/* Officetels have no assessed price to check against. */}
-      {dealType === 'jeonse' && type !== 'officetel' && (
-        <Button
-          compact
-          title={t('prices.complex.checkJeonse')}
-          style={styles.button}
-          onPress={checkJeonse}
-        />
-      )}
-      <Button
-        compact
-        variant="call"
-        icon="call"
-        title={t('offices.contact')}
-        style={styles.button}
-        onPress={() => dial(listing.office.phone)}
-      />
-    </Row>
+      </Row>
+    </BarText>
   );
 };
 
