@@ -1,29 +1,16 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 const SHIPS_JSX =
-  /node_modules\/(react-native-(raw-bottom-sheet|reanimated|worklets|gesture-handler)|@miblanchard)\//;
-const USES_WORKLETS =
-  /['"](worklet|react-native-(reanimated|gesture-handler))['"]/;
-
-const withWorklets = async (code, filename) =>
-  (
-    await transformAsync(code, {
-      filename,
-      configFile: false,
-      parserOpts: { plugins: ['jsx'] },
-      plugins: ['react-native-worklets/plugin'],
-    })
-  ).code;
+  /node_modules\/(react-native-raw-bottom-sheet|@miblanchard)\//;
 
 // React Native keeps JSX in .js files, where Vite does not look for it.
 const reactNativeSource = {
   name: 'react-native-source',
   enforce: 'pre',
-  async transform(code, id) {
+  transform(code, id) {
     if (
       !id.endsWith('.js') ||
       (id.includes('node_modules') &&
@@ -33,10 +20,7 @@ const reactNativeSource = {
     ) {
       return null;
     }
-    const source = USES_WORKLETS.test(code)
-      ? await withWorklets(code, id)
-      : code;
-    return transformWithOxc(source, id, { lang: 'jsx' });
+    return transformWithOxc(code, id, { lang: 'jsx' });
   },
 };
 
