@@ -102,7 +102,7 @@ const Finder = ({ navigation, start, filters }) => {
             editing ? ifValid(() => setView(next)) : setView(next)
           }
         />
-        <Row>
+        <Row wrap>
           <Button
             compact
             variant="text"
@@ -192,7 +192,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.card,
   },
-  chips: { flex: 1 },
+  chips: { flex: 1, minWidth: '40%' },
   save: { paddingHorizontal: space.xs },
 }));
 

@@ -11,11 +11,15 @@ import {
 import { useTypedNumber } from '../../../components/form/useTypedNumber';
 import RangeSlider from '../../../components/RangeSlider';
 import { useFormat } from '../../../hooks';
+import { deviceFontScale } from '../../../utils/enlargedText';
 import { STOPS } from './conditions';
 
 // Money is typed in 억 or in millions, and the ratio in percent.
 const MONEY_ZEROS = { ko: 8, en: 6 };
 const RATIO_ZEROS = -2;
+
+// It grows with the text, until the two ends stand one above the other.
+const END_WIDTH = 110;
 
 // The decimal point moves in the text, since 4.35 * 1e8 is not a whole float.
 const shift = (number, zeros) => Number(`${number}e${zeros}`);
@@ -51,7 +55,7 @@ const RangeEnd = ({ criterion, end, title }) => {
       unit={t(`finder.units.${criterion}`)}
       hint={number !== null && readBack?.(number)}
       keyboardType={criterion === 'gapKrw' ? SIGNED_KEYPAD : 'decimal-pad'}
-      style={styles.end}
+      style={[styles.end, { flexBasis: END_WIDTH * deviceFontScale() }]}
       {...inputProps}
     />
   );
@@ -72,7 +76,7 @@ const RangeField = ({ criterion, hint, children }) => {
         range={value}
         onChange={setValue}
       />
-      <Row style={styles.ends}>
+      <Row wrap style={styles.ends}>
         <RangeEnd criterion={criterion} end="min" title={title} />
         <RangeEnd criterion={criterion} end="max" title={title} />
       </Row>
@@ -82,7 +86,7 @@ const RangeField = ({ criterion, hint, children }) => {
 
 const styles = StyleSheet.create({
   ends: { alignItems: 'flex-start' },
-  end: { flex: 1 },
+  end: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default RangeField;
