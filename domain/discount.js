@@ -55,6 +55,14 @@ export const discountOf = (priceKrw, tally) => {
   };
 };
 
+// A gap's size as text, to one decimal. 4.96% is no bargain, so it never reads 5.0.
+export const gapSize = pct => {
+  const size = Math.abs(pct);
+  return (
+    size < BARGAIN_PCT ? Math.min(size, BARGAIN_PCT - 0.1) : size
+  ).toFixed(1);
+};
+
 // A listing last updated before this instant is hidden from seekers.
 export const oldestShownUpdate = today =>
   startOfKoreanDay(addDays(today, -LISTING_LIFE_DAYS));

@@ -7,6 +7,15 @@ import { createClock } from './clock.js';
 import { openStore } from './db/store.js';
 import { scheduleDailyWork } from './schedule/scheduler.js';
 
+// Each is answered once an index in memory has been built.
+const FIRST_CALLS = [
+  '/map/pins?bbox=0,0,1,1',
+  '/map/places?q=1',
+  '/complexes?q=1',
+  '/addresses?q=1',
+  '/finder?minRooms=1',
+];
+
 // Serves the store at `location` until `stop` is called.
 export const serve = async ({ settings, location, sample }) => {
   const db = await openStore(location);
@@ -24,6 +33,8 @@ export const serve = async ({ settings, location, sample }) => {
   // After days of downtime the stored discounts are wrong until this has run.
   const schedule = scheduleDailyWork(app);
   await schedule.caughtUp;
+  // So that a load balancer sends nobody to a process that would keep them waiting.
+  await Promise.all(FIRST_CALLS.map(url => app.inject(url)));
   const address = await app.listen({
     host: settings.host,
     port: settings.port,

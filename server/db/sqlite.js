@@ -11,7 +11,8 @@ const LOCK_POLL_MS = 1;
 const MAX_WAL_BYTES = 256 * 1024 * 1024;
 
 const prepare = (database, sql) => {
-  const statement = database.prepare(sql);
+  // SQLite plans a query anew whenever a bare limit is bound.
+  const statement = database.prepare(sql.replaceAll(' limit ?', ' limit +?'));
   const names =
     statement.reader &&
     statement

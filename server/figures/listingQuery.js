@@ -1,4 +1,5 @@
 // The one way that listings are read and shown.
+import { sql } from 'kysely';
 import { toM2 } from '../../domain/area.js';
 import { discountOf, oldestShownUpdate } from '../../domain/discount.js';
 
@@ -22,18 +23,18 @@ export const selectListings = db =>
       'listingFigures.estimate',
     ]);
 
-// Conditions for `where`. This one needs the listings table alone.
+// Conditions for `where`. This one needs the listings table alone. Flags are
+// literals: SQLite plans anew each time that a partly indexed column is bound.
 export const isOnOffer = clock => where =>
   where.and([
     where('listings.status', '!=', 'closed'),
-    where('listings.hiddenByOperator', '=', 0),
+    where('listings.hiddenByOperator', '=', sql.lit(0)),
     where('listings.updatedAt', '>=', oldestShownUpdate(clock.today())),
   ]);
 
-// What seekers may see. Given `verified = 1`, SQLite would start from the index
-// of offices, and read every listing of every one.
+// What seekers may see.
 export const isPublic = clock => where =>
-  isOnOffer(clock)(where).and('offices.verified', '!=', 0);
+  isOnOffer(clock)(where).and('offices.verified', '=', sql.lit(1));
 
 export const presentFigures = row => {
   const count = row.comparableCount ?? 0;

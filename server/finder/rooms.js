@@ -9,19 +9,17 @@ import { anyOf } from '../loader/anyOf.js';
 // for every complex.
 const PER_AREA_TYPE = 1000;
 
-// Given a join, SQLite would start from the verified offices and read every listing.
-const verified = sql`(select verified from offices where offices.id = "officeId")`;
-
 // Each complex's listed pairs, the most often listed first. A closed listing
 // still tells the truth about its rooms; one that was taken down may not.
 export const readListedRooms = async (db, complexIds) => {
   const pair = sql`"areaCm2" / ${sql.lit(toCm2(1))} * ${sql.lit(PER_AREA_TYPE)} + rooms`;
   const rows = await db
     .selectFrom('listings')
+    .innerJoin('offices', 'offices.id', 'officeId')
     .select(['complexId', pair.as('pair')])
     .where(anyOf(db, 'complexId', complexIds))
-    .where('hiddenByOperator', '=', 0)
-    .where(verified, '=', 1)
+    .where('hiddenByOperator', '=', sql.lit(0))
+    .where('verified', '=', sql.lit(1))
     .groupBy(['complexId', 'pair'])
     .orderBy(({ fn }) => fn.countAll(), 'desc')
     .orderBy('pair')

@@ -26,8 +26,7 @@ export const rankOffices = async ({ db, clock }, query) => {
   const rows = await selectOffices(db, clock)
     .select(score.as('score'))
     .where('offices.id', 'in', serving)
-    // With "= 1", SQLite would walk the index of all verified offices.
-    .where('offices.verified', '!=', 0)
+    .where('offices.verified', '=', sql.lit(1))
     .$if(Boolean(after), offices =>
       offices.where(sql`(-${score}, offices.id) > (${-after[0]}, ${after[1]})`),
     )

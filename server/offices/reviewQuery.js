@@ -37,12 +37,10 @@ export const readForReview = async (db, clock, id) => {
   return office;
 };
 
-// Nearly all offices are verified, so that state is spelled to avoid the index
-// officesByState, which SQLite would prefer to a search's.
 const inState = state => where =>
   state === 'verified'
-    ? where('offices.verified', '!=', 0)
-    : where('offices.verified', '=', 0).and(
+    ? where('offices.verified', '=', sql.lit(1))
+    : where('offices.verified', '=', sql.lit(0)).and(
         state === 'pending'
           ? where('offices.refusal', 'is', null)
           : where('offices.refusal', '=', state),

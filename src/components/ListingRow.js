@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BARGAIN_PCT } from '../../domain/discount';
+import { gapSize } from '../../domain/discount';
 import { radius, space, themedStyles } from '../constants/theme';
 import { useFormat } from '../hooks';
 import { askingText, floorText } from '../screens/listing/listingText';
@@ -37,11 +37,7 @@ const Tile = ({ listing, rank }) => {
   }
   const meaning =
     (byToday && 'underToday') || (pct < 0 ? 'overAverage' : 'underAverage');
-  // 4.96% is no bargain, so it must not read as 5%.
-  const shown =
-    cheap || pct < 0
-      ? Math.round(Math.abs(pct))
-      : Math.min(Math.round(pct * 10), BARGAIN_PCT * 10 - 1) / 10;
+  const shown = cheap || pct < 0 ? Math.round(Math.abs(pct)) : gapSize(pct);
   return (
     <View style={[styles.tile, cheap && styles.cheapTile]}>
       <AppText

@@ -28,10 +28,12 @@ export const up = async db => {
     .expression(sql`replace("registrationNo", '-', '')`)
     .where(sql.ref('verified'), '=', 1)
     .execute();
+  // With the verified in it, SQLite would start every join of listings from here.
   await db.schema
-    .createIndex('officesByState')
+    .createIndex('unverifiedOffices')
     .on('offices')
-    .columns(['verified', 'refusal', 'id'])
+    .columns(['refusal', 'id'])
+    .where(sql.ref('verified'), '=', 0)
     .execute();
 
   await db.schema

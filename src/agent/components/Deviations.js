@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { gapSize } from '../../../domain/discount';
 import { FigureTiles } from '../../components';
 import { useFormat } from '../../hooks';
 
@@ -11,7 +12,7 @@ const Deviations = ({ figures: { averageKrw, discountPct, estimate } }) => {
     if (!referenceKrw) {
       return { label, value: '–', caption: t('agent.deviation.unknown') };
     }
-    const pct = Math.abs(underPct).toFixed(1);
+    const pct = gapSize(underPct);
     const side = underPct > 0 ? 'below' : 'above';
     return {
       label,

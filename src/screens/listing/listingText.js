@@ -1,4 +1,4 @@
-import { BARGAIN_PCT } from '../../../domain/discount';
+import { gapSize } from '../../../domain/discount';
 
 export const floorText = (t, floor) =>
   floor < 0
@@ -13,12 +13,7 @@ export const askingText = (t, format, { dealType, priceKrw, depositKrw }) =>
       })
     : format.won(priceKrw);
 
-// The size of a gap, to one decimal. 4.96% is no bargain, so it never reads as 5.0%.
-export const gapPctText = pct => {
-  const size = Math.abs(pct);
-  const shown = size < BARGAIN_PCT ? Math.min(size, BARGAIN_PCT - 0.1) : size;
-  return `${shown.toFixed(1)}%`;
-};
+export const gapPctText = pct => `${gapSize(pct)}%`;
 
 export const sideOf = (priceKrw, referenceKrw) =>
   ['under', 'level', 'over'][Math.sign(priceKrw - referenceKrw) + 1];
