@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themedStyles, useColors } from '../../constants/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useOverlays } from '../../stores/overlays';
@@ -19,17 +20,19 @@ const AppFrame = ({ children }) => {
   const question = useOverlays(overlays => overlays.question);
   const keyboardShown = useKeyboardShown();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <StatusBar
-        barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'}
-      />
-      <BarText>{hasBanner && <Banners banners={banners} />}</BarText>
-      <CoveredEdge edge={hasBanner && 'top'}>
-        <CoveredEdge edge={keyboardShown && 'bottom'}>{children}</CoveredEdge>
-      </CoveredEdge>
-      {!sheetOpen && <Notice />}
-      {question && <ConfirmDialog {...question} />}
-    </KeyboardAvoidingView>
+    <GestureHandlerRootView>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <StatusBar
+          barStyle={isDark || hasBanner ? 'light-content' : 'dark-content'}
+        />
+        <BarText>{hasBanner && <Banners banners={banners} />}</BarText>
+        <CoveredEdge edge={hasBanner && 'top'}>
+          <CoveredEdge edge={keyboardShown && 'bottom'}>{children}</CoveredEdge>
+        </CoveredEdge>
+        {!sheetOpen && <Notice />}
+        {question && <ConfirmDialog {...question} />}
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   );
 };
 

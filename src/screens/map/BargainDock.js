@@ -2,7 +2,9 @@
 // docked under the map, and opens whole in the sheet.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Animated, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import {
   AppText,
   BarText,
@@ -97,48 +99,50 @@ const BargainDock = ({
   );
 
   return (
-    <Animated.View style={[styles.dock, { height: drag.height }]}>
-      <View testID="dock-handle" {...drag.panHandlers} style={styles.top}>
-        <View style={styles.handle} />
-        <BarText>
-          <Row gap="xs">
-            <View style={styles.fill}>
-              <Row>
-                <AppText
-                  role="heading"
-                  variant="section"
-                  numberOfLines={1}
-                  style={styles.shrink}
-                >
-                  {title}
-                </AppText>
-                {list.isPlaceholderData && list.isFetching && (
-                  <ActivityIndicator
-                    aria-label={t('common.loading')}
-                    color={colors.fill}
-                  />
-                )}
-              </Row>
-              {order}
-            </View>
-            {picked ? (
+    <Animated.View style={[styles.dock, drag.style]}>
+      <GestureDetector gesture={drag.gesture}>
+        <View testID="dock-handle" style={styles.top}>
+          <View style={styles.handle} />
+          <BarText>
+            <Row gap="xs">
+              <View style={styles.fill}>
+                <Row>
+                  <AppText
+                    role="heading"
+                    variant="section"
+                    numberOfLines={1}
+                    style={styles.shrink}
+                  >
+                    {title}
+                  </AppText>
+                  {list.isPlaceholderData && list.isFetching && (
+                    <ActivityIndicator
+                      aria-label={t('common.loading')}
+                      color={colors.fill}
+                    />
+                  )}
+                </Row>
+                {order}
+              </View>
+              {picked ? (
+                <IconButton
+                  icon="close"
+                  label={t('map.list.unpick')}
+                  onPress={onUnpick}
+                />
+              ) : (
+                rankSwitch
+              )}
               <IconButton
-                icon="close"
-                label={t('map.list.unpick')}
-                onPress={onUnpick}
+                icon="chevron-up"
+                variant="plain"
+                label={t(lowered ? 'map.list.raise' : 'map.list.expand')}
+                onPress={() => (lowered ? onLower(false) : setOpen(true))}
               />
-            ) : (
-              rankSwitch
-            )}
-            <IconButton
-              icon="chevron-up"
-              variant="plain"
-              label={t(lowered ? 'map.list.raise' : 'map.list.expand')}
-              onPress={() => (lowered ? onLower(false) : setOpen(true))}
-            />
-          </Row>
-        </BarText>
-      </View>
+            </Row>
+          </BarText>
+        </View>
+      </GestureDetector>
       {!open && !lowered && rows()}
       <Sheet visible={open} title={title} onClose={close}>
         <BarText>

@@ -1,52 +1,41 @@
-import { useEffect, useRef, useState } from 'react';
-import { Animated, PanResponder } from 'react-native';
+import { useEffect } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const DRAG_STARTS_POINTS = 8;
 const SWIPE_POINTS = 24;
-const SLIDE_MS = 180;
-
-const slide = (height, toValue) =>
-  Animated.timing(height, {
-    toValue,
-    duration: SLIDE_MS,
-    useNativeDriver: false,
-  }).start();
+const SLIDE = { duration: 180 };
 
 // A height that follows a finger, down to `least`, and otherwise slides to
-// `resting`. `onSwipe` gets how far up the finger went.
-export const useDockDrag = options => {
-  const latest = useRef(options);
-  latest.current = options;
-  const [height] = useState(() => new Animated.Value(options.resting));
-
-  const [{ panHandlers }] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (event, { dy }) =>
-        Math.abs(dy) > DRAG_STARTS_POINTS,
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (event, { dy }) => {
-        const { least, resting } = latest.current;
-        height.setValue(Math.max(least, resting - dy));
-      },
-      onPanResponderEnd: (event, { dy }) => {
-        const { resting, onSwipe } = latest.current;
-        slide(height, resting);
-        if (Math.abs(dy) > SWIPE_POINTS) {
-          onSwipe(-dy);
-        }
-      },
-    }),
-  );
-
-  const { resting } = options;
-  const rested = useRef(resting);
+// `resting`. `onSwipe` gets how far up the finger went. On a phone it runs on the
+// UI thread, so a list that is rendering cannot make it stutter.
+export const useDockDrag = ({ least, resting, onSwipe }) => {
+  const height = useSharedValue(resting);
   useEffect(() => {
-    if (rested.current !== resting) {
-      rested.current = resting;
-      slide(height, resting);
-    }
+    height.set(withTiming(resting, SLIDE));
   }, [height, resting]);
 
-  return { height, panHandlers };
+  const gesture = usePanGesture({
+    activeOffsetY: [-DRAG_STARTS_POINTS, DRAG_STARTS_POINTS],
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      height.set(Math.max(least, resting - translationY));
+    },
+    onDeactivate: ({ translationY, canceled }) => {
+      'worklet';
+      height.set(withTiming(resting, SLIDE));
+      if (!canceled && Math.abs(translationY) > SWIPE_POINTS) {
+        scheduleOnRN(onSwipe, -translationY);
+      }
+    },
+  });
+
+  // The web build has no Babel plugin to find what the style depends on.
+  const style = useAnimatedStyle(() => ({ height: height.get() }), [height]);
+  return { style, gesture };
 };
