@@ -19,8 +19,11 @@ const api = async app => {
   enforceAccess(app);
   enforceForms(app);
   await publishOpenApi(app);
-  app.addHook('onSend', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+  app.addHook('onSend', async (request, reply) => {
     // A caller's next read must show their own write, without waiting for a poll.
     if (
       request.method !== 'GET' &&

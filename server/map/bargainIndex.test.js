@@ -12,7 +12,8 @@ const M = 1_000_000;
 const PIN = { pinWidth: 76, pinHeight: 46 };
 const toLng = x => (x - toX(0)) / M;
 const toLat = y => (y - toY(0)) / M;
-const pinsIn = (tree, search) => JSON.parse(pinsBody(tree, search));
+const pinsIn = (pyramid, search) =>
+  JSON.parse(Buffer.from(pinsBody(pyramid, search), 'latin1'));
 const whole = (min, max) => fc.noBias(fc.integer({ min, max }));
 const sometimes = value => fc.oneof(fc.constant(), fc.constant(), value);
 
@@ -129,8 +130,11 @@ const forEveryView = (extra, check) =>
     fc.property(view, extra, (given, value) =>
       check(
         given,
-        index.tree(given.rank, given.type),
-        { box: given.box, filter: entryFilter(given.query) },
+        index.pyramid(given.rank, given.type),
+        {
+          box: given.box,
+          filter: entryFilter(index.pyramid(given.rank).table, given.query),
+        },
         value,
       ),
     ),
@@ -138,11 +142,11 @@ const forEveryView = (extra, check) =>
   );
 
 test('pages hold every bargain in view once, in exact order', () => {
-  forEveryView(whole(15, 100), (given, tree, search, limit) => {
+  forEveryView(whole(15, 100), (given, pyramid, search, limit) => {
     const found = [];
     let page;
     do {
-      page = bestEntries(tree, { ...search, limit, after: found.at(-1) });
+      page = bestEntries(pyramid, { ...search, limit, after: found.at(-1) });
       found.push(...page);
     } while (page.length);
     assert.deepEqual(
@@ -154,9 +158,13 @@ test('pages hold every bargain in view once, in exact order', () => {
 
 test('pins count the bargains in view and lead with the best', () => {
   let capped = 0;
-  forEveryView(fc.constantFrom(40, 390), (given, tree, search, width) => {
+  forEveryView(fc.constantFrom(40, 390), (given, pyramid, search, width) => {
     const expected = inView(given);
-    const { items, total, more } = pinsIn(tree, { ...search, ...PIN, width });
+    const { items, total, more } = pinsIn(pyramid, {
+      ...search,
+      ...PIN,
+      width,
+    });
     assert.equal(items[0]?.id, expected[0]?.id);
     assert.ok(
       more
@@ -178,8 +186,8 @@ test('pins count the bargains in view and lead with the best', () => {
 });
 
 test('no pin covers another', () => {
-  forEveryView(whole(320, 800), ({ box }, tree, search, width) => {
-    const { items } = pinsIn(tree, { ...search, ...PIN, width });
+  forEveryView(whole(320, 800), ({ box }, pyramid, search, width) => {
+    const { items } = pinsIn(pyramid, { ...search, ...PIN, width });
     const points = units =>
       (Math.abs(units) * width) / Math.max(box.east - box.west, 1);
     const covers = (a, b) =>
@@ -190,12 +198,33 @@ test('no pin covers another', () => {
   });
 });
 
+test('every bargain in a close view has a pin near it', () => {
+  forEveryView(fc.record({ x, y }), (given, pyramid, { filter }, corner) => {
+    const box = {
+      west: corner.x,
+      south: corner.y,
+      east: corner.x + 9000,
+      north: corner.y + 9000,
+    };
+    const { items } = pinsIn(pyramid, { box, filter, ...PIN, width: 900 });
+    const isNear = (row, pin) =>
+      Math.hypot(toX(pin.lng) - row.x, toY(pin.lat) - row.y) < 1700;
+    assert.ok(
+      inView({ ...given, box }).every(row =>
+        items.some(pin => isNear(row, pin)),
+      ),
+    );
+  });
+});
+
 test('the nearest bargains are the nearest', () => {
-  forEveryView(fc.record({ x, y }), (given, tree, search, from) => {
+  forEveryView(fc.record({ x, y }), (given, pyramid, search, from) => {
     const distance = to =>
       Math.hypot((to.x - from.x) * EAST_STEP, to.y - from.y);
     assert.deepEqual(
-      nearestEntries(tree, { ...search, ...from, limit: 5 }).map(distance),
+      nearestEntries(pyramid, { ...search, ...from, limit: 5 }).map(({ id }) =>
+        distance(rows.get(id)),
+      ),
       matching(given)
         .map(distance)
         .sort((a, b) => a - b)

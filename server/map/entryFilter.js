@@ -1,48 +1,52 @@
+// A filter is a list of ranges, each over one column of an entry table.
 import { toCm2 } from '../../domain/area.js';
 import { HIGHEST_LOW_FLOOR } from '../../domain/discount.js';
 
-export const NO_FILTER = {
-  passes: () => true,
-  mayHold: node => node.count > 0,
+const range = (column, min = -Infinity, max = Infinity) => ({
+  column,
+  min,
+  max,
+});
+
+export const entryFilter = (table, query) =>
+  [
+    range(table.wholePct, query.minDiscountPct),
+    range(table.priceKrw, query.minPriceKrw, query.maxPriceKrw),
+    range(
+      table.areaCm2,
+      toCm2(query.minAreaM2 ?? -Infinity),
+      toCm2(query.maxAreaM2 ?? Infinity),
+    ),
+    range(table.floor, query.noLowFloors ? HIGHEST_LOW_FLOOR + 1 : -Infinity),
+    range(table.tenantInPlace, -Infinity, query.noTenant ? 0 : Infinity),
+  ].filter(({ min, max }) => min > -Infinity || max < Infinity);
+
+// The filter, and those edges of the box that cut through the tile.
+export const filterInTile = (table, tile, { box, filter }) => {
+  let ranges = filter;
+  if (tile.west < box.west || tile.east > box.east) {
+    ranges = [range(table.x, box.west, box.east), ...ranges];
+  }
+  if (tile.south < box.south || tile.north > box.north) {
+    ranges = [range(table.y, box.south, box.north), ...ranges];
+  }
+  return ranges;
 };
 
-// `passes` tests an entry. `mayHold` rules out nodes in which none can pass.
-export const entryFilter = ({
-  minPriceKrw = 0,
-  maxPriceKrw = Infinity,
-  minAreaM2 = 0,
-  maxAreaM2 = Infinity,
-  minDiscountPct = 0,
-  noLowFloors = false,
-  noTenant = false,
-}) => {
-  const narrows =
-    minPriceKrw ||
-    minAreaM2 ||
-    minDiscountPct ||
-    noLowFloors ||
-    noTenant ||
-    Math.min(maxPriceKrw, maxAreaM2) < Infinity;
-  if (!narrows) {
-    return NO_FILTER;
+export const passes = (slot, ranges) => {
+  for (let index = 0; index < ranges.length; index += 1) {
+    const { column, min, max } = ranges[index];
+    if (column[slot] < min || column[slot] > max) {
+      return false;
+    }
   }
-  const minArea = toCm2(minAreaM2);
-  const maxArea = toCm2(maxAreaM2);
-  return {
-    passes: entry =>
-      entry.areaCm2 >= minArea &&
-      entry.areaCm2 <= maxArea &&
-      !(noLowFloors && entry.floor <= HIGHEST_LOW_FLOOR) &&
-      !(noTenant && entry.tenantInPlace) &&
-      entry.priceKrw >= minPriceKrw &&
-      entry.priceKrw <= maxPriceKrw &&
-      entry.wholePct >= minDiscountPct,
-    mayHold: node =>
-      node.count > 0 &&
-      node.maxArea >= minArea &&
-      node.minArea <= maxArea &&
-      node.maxPrice >= minPriceKrw &&
-      node.minPrice <= maxPriceKrw &&
-      node.best.wholePct >= minDiscountPct,
-  };
+  return true;
+};
+
+// The first place from `at` on whose slot passes, or else `end`.
+export const nextPassing = (slots, at, ranges, end = slots.length) => {
+  while (at < end && !passes(slots[at], ranges)) {
+    at += 1;
+  }
+  return at;
 };

@@ -14,6 +14,8 @@ export const EAST_STEP = 0.8;
 export const toX = lng => Math.round((lng + 180) * PER_DEGREE);
 export const toY = lat => Math.round((lat + 90) * PER_DEGREE);
 
+export const WORLD = { west: 0, south: 0, east: toX(180), north: toY(90) };
+
 const degreesText = millionths =>
   millionths < 0
     ? `-${degreesText(-millionths)}`
@@ -22,20 +24,11 @@ const degreesText = millionths =>
 export const lngText = x => degreesText(x - 180 * PER_DEGREE);
 export const latText = y => degreesText(y - 90 * PER_DEGREE);
 
-export const holds = (box, { x, y }) =>
-  x >= box.west && x <= box.east && y >= box.south && y <= box.north;
-
 export const overlaps = (a, b) =>
   a.west <= b.east &&
   a.east >= b.west &&
   a.south <= b.north &&
   a.north >= b.south;
-
-export const encloses = (outer, inner) =>
-  outer.west <= inner.west &&
-  outer.east >= inner.east &&
-  outer.south <= inner.south &&
-  outer.north >= inner.north;
 
 export const extend = (box, west, south, east, north) => {
   box.west = Math.min(box.west, west);

@@ -6,4 +6,13 @@ export const packed = value =>
 
 // `items` are packed. `rest` holds the answer's other fields, all in ASCII.
 export const listBody = (items, rest) =>
-  Buffer.from(`{"items":[${items}],${JSON.stringify(rest).slice(1)}`, 'latin1');
+  `{"items":[${items}],${JSON.stringify(rest).slice(1)}`;
+
+// Fastify would need the bytes copied into a Buffer first.
+export const sendPacked = (reply, body) => {
+  reply
+    .type('application/json; charset=utf-8')
+    .header('content-length', body.length)
+    .hijack();
+  reply.raw.writeHead(200, reply.getHeaders()).end(body, 'latin1');
+};

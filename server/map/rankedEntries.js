@@ -1,90 +1,84 @@
 import TinyQueue from 'tinyqueue';
-import { EAST_STEP, holds, overlaps } from './grid.js';
-import { byBestEntry, byRank } from './quadtree.js';
+import { filterInTile, nextPassing, passes } from './entryFilter.js';
+import { byBest, keyOf } from './entryTable.js';
+import { EAST_STEP, WORLD } from './grid.js';
+import { countThrough, FINEST, tilesIn } from './tiles.js';
 
-// The best `limit` entries in a box, after the rank `after` if there is one.
-// The queue holds nodes, and leaves read up to `at`, by the best left in each.
-export const bestEntries = (root, { box, filter, after, limit }) => {
+// A list is read this far at a time, since the others may fill the page first.
+const STRIDE = 64;
+
+// The best `limit` entries in a box, after the entry `after` if there is one.
+// The queue holds each tile's list, by the slot that it has been read up to.
+export const bestEntries = (pyramid, search) => {
+  const { table } = pyramid;
+  const { box, after, limit } = search;
+  const across = Math.max(box.east - box.west, box.north - box.south);
+  const lists = tilesIn(pyramid, box, across).map(tile => ({
+    tile,
+    key: tile.key,
+    best: tile.best,
+    at: -1,
+    ranges: null,
+    passed: false,
+  }));
+  const queue = new TinyQueue(lists, byBest(table));
+
   const found = [];
-  const queue = new TinyQueue([], byBestEntry);
-  const mayHelp = node => overlaps(box, node) && filter.mayHold(node);
-  const isWanted = entry =>
-    holds(box, entry) &&
-    filter.passes(entry) &&
-    (!after || byRank(after, entry) < 0);
-
-  const readLeaf = (entries, at) => {
-    if (isWanted(entries[at])) {
-      found.push(entries[at]);
-    }
-    let next = at + 1;
-    while (next < entries.length && !isWanted(entries[next])) {
-      next += 1;
-    }
-    if (next < entries.length) {
-      queue.push({
-        key: entries[next].key,
-        best: entries[next],
-        entries,
-        at: next,
-      });
-    }
-  };
-
-  // The child with the node's own best entry would leave the queue at once.
-  const open = ({ best, children, entries, at = 0 }) => {
-    if (!children) {
-      readLeaf(entries, at);
-      return;
-    }
-    for (const child of children) {
-      if (!mayHelp(child)) {
-        continue;
-      }
-      if (child.best === best) {
-        open(child);
-      } else {
-        queue.push(child);
-      }
-    }
-  };
-
-  if (mayHelp(root)) {
-    queue.push(root);
-  }
   while (queue.length && found.length < limit) {
-    open(queue.pop());
+    const list = queue.pop();
+    const { slots } = list.tile;
+    if (list.passed) {
+      found.push(table.entries[list.best]);
+    }
+    const from =
+      after && !list.ranges
+        ? countThrough(table, slots, after.pct, after.id)
+        : list.at + 1;
+    const end = Math.min(from + STRIDE, slots.length);
+    list.ranges ??= filterInTile(table, list.tile, search);
+    list.at = nextPassing(slots, from, list.ranges, end);
+    list.passed = list.at < end;
+    if (list.at < slots.length) {
+      list.best = slots[list.at];
+      list.key = keyOf(table, list.best);
+      queue.push(list);
+    }
   }
   return found;
 };
 
 const gap = (value, low, high) => Math.max(low - value, 0, value - high);
 
-export const nearestEntries = (root, { x, y, filter, limit }) => {
-  const found = [];
+export const nearestEntries = (pyramid, { x, y, filter, limit }) => {
+  const { table } = pyramid;
   const queue = new TinyQueue([], (a, b) => a.distance - b.distance);
-  const offer = (item, dx, dy) =>
-    queue.push({ ...item, distance: Math.hypot(dx * EAST_STEP, dy) });
+  const offer = (tile, slot, dx, dy) =>
+    queue.push({ tile, slot, distance: Math.hypot(dx * EAST_STEP, dy) });
+  const offerTiles = (box, side) =>
+    tilesIn(pyramid, box, side).forEach(tile =>
+      offer(
+        tile,
+        0,
+        gap(x, tile.west, tile.east),
+        gap(y, tile.south, tile.north),
+      ),
+    );
 
-  offer({ node: root }, 0, 0);
+  const found = [];
+  offerTiles(WORLD, Infinity);
   while (queue.length && found.length < limit) {
-    const nearest = queue.pop();
-    if (nearest.entry) {
-      found.push(nearest.entry);
-      continue;
+    const { tile, slot } = queue.pop();
+    if (!tile) {
+      found.push(table.entries[slot]);
+    } else if (tile.side === 2 ** FINEST) {
+      tile.slots
+        .filter(each => passes(each, filter))
+        .forEach(each =>
+          offer(null, each, table.x[each] - x, table.y[each] - y),
+        );
+    } else if (tile.slots.some(each => passes(each, filter))) {
+      offerTiles(tile, tile.side / 2);
     }
-    nearest.node.children
-      ?.filter(filter.mayHold)
-      .forEach(node =>
-        offer(
-          { node },
-          gap(x, node.west, node.east),
-          gap(y, node.south, node.north),
-        ),
-      );
-    nearest.node.entries
-      ?.filter(filter.passes)
-      .forEach(entry => offer({ entry }, entry.x - x, entry.y - y));
   }
   return found;
 };

@@ -5,9 +5,8 @@ import { bbox, readBbox } from './bbox.js';
 import { entryFilter } from './entryFilter.js';
 import { followListings } from './followListings.js';
 import { toX, toY } from './grid.js';
-import { listBody } from './packedJson.js';
+import { listBody, sendPacked } from './packedJson.js';
 import { pinsBody } from './pins.js';
-import { rankOf } from './quadtree.js';
 import { bestEntries, nearestEntries } from './rankedEntries.js';
 
 const between = (type, minimum, maximum) => ({ type, minimum, maximum });
@@ -55,9 +54,8 @@ export default async app => {
       },
       async (request, reply) => {
         const { rank, type } = request.query;
-        const tree = (await currentIndex()).tree(rank, type);
-        reply.type('application/json; charset=utf-8');
-        return answer(tree, request.query);
+        const pyramid = (await currentIndex()).pyramid(rank, type);
+        sendPacked(reply, answer(pyramid, request.query));
       },
     );
 
@@ -68,12 +66,12 @@ export default async app => {
       query: { bbox, ...pageQuery },
       required: ['bbox'],
     },
-    (tree, query) => {
+    (pyramid, query) => {
       const cursor = readCursor(query.cursor, ['number', 'integer']);
-      const entries = bestEntries(tree, {
+      const entries = bestEntries(pyramid, {
         box: readBox(query.bbox),
-        filter: entryFilter(query),
-        after: cursor && rankOf(...cursor),
+        filter: entryFilter(pyramid.table, query),
+        after: cursor && { pct: cursor[0], id: cursor[1] },
         limit: query.limit + 1,
       });
       return rowsBody(
@@ -94,10 +92,10 @@ export default async app => {
       },
       required: ['bbox'],
     },
-    (tree, query) =>
-      pinsBody(tree, {
+    (pyramid, query) =>
+      pinsBody(pyramid, {
         box: readBox(query.bbox),
-        filter: entryFilter(query),
+        filter: entryFilter(pyramid.table, query),
         width: query.width,
         pinWidth: query.pinWidth,
         pinHeight: query.pinHeight,
@@ -115,11 +113,11 @@ export default async app => {
       },
       required: ['lat', 'lng'],
     },
-    (tree, query) => {
-      const items = nearestEntries(tree, {
+    (pyramid, query) => {
+      const items = nearestEntries(pyramid, {
         x: toX(query.lng),
         y: toY(query.lat),
-        filter: entryFilter(query),
+        filter: entryFilter(pyramid.table, query),
         limit: query.limit,
       });
       return rowsBody({ items, next: null });

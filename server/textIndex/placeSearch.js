@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildIndex } from './buildIndex.js';
 import { findPlaces } from './findPlaces.js';
 
 const CHECK_MS = 1000;
+const PATIENCE_MS = 3000;
 // An index smaller than this is rebuilt so quickly that a search can wait.
 const PLACES_WORTH_KEEPING = 5000;
 
@@ -12,12 +14,23 @@ export const placeSearch = (app, topics, readPlaces) => {
   const closing = new AbortController();
   let built;
   let building;
+  let finished;
   const cached = app.versions.cached(topics, async () => {
     closing.signal.throwIfAborted();
     built = await buildIndex(readPlaces(app.db), closing.signal);
     return built;
   });
-  const newest = () => (building = cached());
+  const newest = () => {
+    const next = cached();
+    if (next !== building) {
+      building = next;
+      next.then(
+        () => (finished = next),
+        () => {},
+      );
+    }
+    return next;
+  };
 
   // Built ahead of the first search. A failure is met by the next search.
   let timer;
@@ -37,11 +50,16 @@ export const placeSearch = (app, topics, readPlaces) => {
     if (!(previous?.ids.length >= PLACES_WORTH_KEEPING)) {
       return findPlaces(await next, query, limit);
     }
-    // During a rebuild the previous index answers, but "nothing found" has to
-    // come from the new one.
+    // During a rebuild the previous index answers. Before saying "nothing found",
+    // it gives the new one a moment.
     const found = findPlaces(previous, query, limit);
-    return found.some(place => !place.elsewhere) || (await next) === previous
-      ? found
-      : findPlaces(await next, query, limit);
+    if (next === finished || found.some(place => !place.elsewhere)) {
+      return found;
+    }
+    const index = await Promise.race([
+      next,
+      sleep(PATIENCE_MS, null, { ref: false }),
+    ]);
+    return index ? findPlaces(index, query, limit) : found;
   };
 };
