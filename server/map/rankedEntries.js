@@ -17,7 +17,7 @@ export const bestEntries = (pyramid, search) => {
     tile,
     key: tile.key,
     best: tile.best,
-    at: -1,
+    at: 0,
     ranges: null,
     passed: false,
   }));
@@ -29,11 +29,12 @@ export const bestEntries = (pyramid, search) => {
     const { slots } = list.tile;
     if (list.passed) {
       found.push(table.entries[list.best]);
+      list.at += 1;
     }
     const from =
       after && !list.ranges
         ? countThrough(table, slots, after.pct, after.id)
-        : list.at + 1;
+        : list.at;
     const end = Math.min(from + STRIDE, slots.length);
     list.ranges ??= filterInTile(table, list.tile, search);
     list.at = nextPassing(slots, from, list.ranges, end);

@@ -12,6 +12,9 @@ export const spawnCommand = (args, env, program = CLI) => {
   const child = spawn(process.execPath, [program, ...args], {
     env: { ...process.env, ...env },
   });
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  child.once('exit', () => process.off('exit', kill));
   const run = { child, output: '' };
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => {
