@@ -4,7 +4,7 @@ import { bilingual } from './fieldMessages.js';
 import { numberField, REQUIRED } from './fields.js';
 
 // The largest public file, the national assessed prices, is 3.4 GB unzipped.
-export const MAX_UPLOAD_GB = 8;
+const MAX_UPLOAD_GB = 8;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_GB * 1024 ** 3;
 export const MAX_UPLOAD_FILES = 500;
 

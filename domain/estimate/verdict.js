@@ -4,7 +4,7 @@ import { BARGAIN_PCT, HIGHEST_LOW_FLOOR, wholePctUnder } from '../discount.js';
 const LEAST_CAUSE_PCT = 2;
 
 // The bargain rule's own test, against the estimate in place of the average.
-export const verdictOf = (askingKrw, estimateKrw) => {
+const verdictOf = (askingKrw, estimateKrw) => {
   const under = wholePctUnder(askingKrw, { count: 1, sumKrw: estimateKrw });
   if (Math.abs(under) < BARGAIN_PCT) {
     return 'about';

@@ -12,7 +12,7 @@ import { salesByComplex } from '../figures/computeFigures.js';
 import { presentListing } from '../figures/listingQuery.js';
 import { findOffice, presentOffices } from '../offices/officeQuery.js';
 import { complexDeals } from '../prices/complexView.js';
-import { COMPLEX_FIELDS } from '../search/complexSearch.js';
+import { COMPLEX_FIELDS } from '../db/complexColumns.js';
 import { modelsOf } from './estimateListings.js';
 
 const RECENT_DEALS = 5;

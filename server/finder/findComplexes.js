@@ -3,7 +3,7 @@ import { pageOf, readCursor } from '../http/paging.js';
 import { anyOf } from '../loader/anyOf.js';
 import { askedRegion } from '../prices/regionScope.js';
 import { districtCodeOf, provinceCodeOf } from '../regions/codes.js';
-import { COMPLEX_FIELDS } from '../search/complexSearch.js';
+import { COMPLEX_FIELDS } from '../db/complexColumns.js';
 import { rangesOf } from './ranges.js';
 import { scan } from './scan.js';
 

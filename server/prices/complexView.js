@@ -9,7 +9,7 @@ import {
 import { readListedRooms, roomsOf } from '../finder/rooms.js';
 import { notFound } from '../http/errors.js';
 import { pageOf, readCursor } from '../http/paging.js';
-import { COMPLEX_FIELDS } from '../search/complexSearch.js';
+import { COMPLEX_FIELDS } from '../db/complexColumns.js';
 import { readHistories, selectLiveDeals } from './dealHistory.js';
 
 const CHART_MONTHS = 36;

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { COMPLEX_FIELDS } from '../db/complexColumns.js';
 import { placeSearch } from '../textIndex/placeSearch.js';
 
 const PAGE = 300;
@@ -11,21 +12,6 @@ const TYPE_WORDS = {
   officetel: '오피스텔',
   villa: '빌라',
 };
-
-export const COMPLEX_FIELDS = [
-  'id',
-  'name',
-  'type',
-  'dongCode',
-  'regionName',
-  'lot',
-  'roadAddress',
-  'lat',
-  'lng',
-  'households',
-  'completionYear',
-  'nearestElementaryM',
-];
 
 const namesOf = ({ name, type }) =>
   name.endsWith(TYPE_WORDS[type]) ? [name] : [name, name + TYPE_WORDS[type]];

@@ -8,7 +8,7 @@ const CLI = path.join(import.meta.dirname, '../cli.js');
 const PATIENCE_MS = 60_000;
 
 // `ended` gives { code, output } once the process has gone.
-export const spawnCommand = (args, env, program = CLI) => {
+const spawnCommand = (args, env, program = CLI) => {
   const child = spawn(process.execPath, [program, ...args], {
     env: { ...process.env, ...env },
   });
@@ -35,7 +35,7 @@ export const spawnCommand = (args, env, program = CLI) => {
 export const runCommand = (args, env) => spawnCommand(args, env).ended;
 
 // Gives a function like a test server's `call`, over HTTP.
-export const callerOf =
+const callerOf =
   address =>
   async (route, { token, body, headers } = {}) => {
     const [method, url] = route.split(/ (.*)/s);

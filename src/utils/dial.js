@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import i18n from '../i18n';
 import { notifyFailure } from '../stores/overlays';
 
-export const telUrl = phone => `tel:${phone.replace(/[^\d+]/g, '')}`;
+const telUrl = phone => `tel:${phone.replace(/[^\d+]/g, '')}`;
 
 // A tablet may have no dialer; the number is then shown.
 export const dial = phone =>

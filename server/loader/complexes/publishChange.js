@@ -2,26 +2,13 @@
 // of complexes that change, and not the number of deals.
 import { sql } from 'kysely';
 import { bulkDelete } from '../../db/bulkInsert.js';
+import { COMPLEX_FIELDS } from '../../db/complexColumns.js';
 import { isPostgres } from '../../db/dialect.js';
 import { bumpVersion } from '../../db/versions.js';
 import { listingsChanged } from '../../figures/storeFigures.js';
 import { anyOf } from '../anyOf.js';
 import { publishEdition } from '../deals/editions.js';
 import { recordLastId } from './complexIds.js';
-
-export const COMPLEX_COLUMNS = [
-  'type',
-  'name',
-  'dongCode',
-  'regionName',
-  'lot',
-  'roadAddress',
-  'lat',
-  'lng',
-  'households',
-  'completionYear',
-  'nearestElementaryM',
-];
 
 const STAGING = ['stagedComplexes', 'stagedSpellings', 'stagedStaleComplexes'];
 
@@ -85,12 +72,11 @@ const retireComplexes = async (trx, { mergers, leavingIds }) => {
 };
 
 export const publishChange = async (trx, { clock }, staged) => {
-  const columns = ['id', ...COMPLEX_COLUMNS];
   await upsertFrom(
     trx,
     'complexes',
-    columns,
-    trx.selectFrom('stagedComplexes').select(columns),
+    COMPLEX_FIELDS,
+    trx.selectFrom('stagedComplexes').select(COMPLEX_FIELDS),
   );
   await recordLastId(trx, staged.lastId);
   const stagedSpellings = trx.selectFrom('stagedSpellings');

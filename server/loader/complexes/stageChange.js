@@ -2,6 +2,7 @@
 // difference from what is on show. Loading and removing both come down to this,
 // which is why the order of loads cannot matter.
 import { bulkInsert, slicesOf } from '../../db/bulkInsert.js';
+import { COMPLEX_COLUMNS } from '../../db/complexColumns.js';
 import { createGazetteer } from '../../regions/gazetteer.js';
 import { readRegionTables } from '../../regions/regionTables.js';
 import { anyOf } from '../anyOf.js';
@@ -12,7 +13,6 @@ import { readSchoolDistances } from '../places/schoolDistance.js';
 import { createIdLedger, isListed } from './complexIds.js';
 import { describeComplexes } from './describe.js';
 import { identifyComplexes } from './identify.js';
-import { COMPLEX_COLUMNS } from './publishChange.js';
 import { settledComplexes } from './settled.js';
 
 const SPELLINGS_PER_BATCH = 2000;
