@@ -12,7 +12,8 @@ import { enclose, leadWith, tilesIn } from './tiles.js';
 const CROWDED_VIEW = 2000;
 const FAIR_COUNT = 20;
 
-// Shaped like a tile, so that the queue compares one kind of object.
+// Shaped like a tile, so that the queue compares one kind of object. Made by the
+// same function, these would be allocated by V8 as long-lived too.
 const newGroup = () => ({
   west: WORLD_SIZE,
   south: WORLD_SIZE,
