@@ -1,16 +1,10 @@
 // Keeps every complex's listed room counts in memory. It reads a small batch at
 // a time, and lets requests run in between.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { selectChanges, selectChangesAfter } from '../figures/changeLog.js';
 import { readListedRooms } from './rooms.js';
 
 const BATCH = 200;
-
-const selectChanges = (db, direction) =>
-  db
-    .selectFrom('listingFigures')
-    .select(['version', 'listingId', 'complexId'])
-    .orderBy('version', direction)
-    .orderBy('listingId', direction);
 
 const latestChange = async db =>
   (await selectChanges(db, 'desc').limit(1).executeTakeFirst()) ?? {
@@ -18,13 +12,8 @@ const latestChange = async db =>
     listingId: 0,
   };
 
-const changesAfter = (db, { version, listingId }) =>
-  selectChanges(db, 'asc')
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('version', 'listingId'), '>', tuple(version, listingId)),
-    )
-    .limit(BATCH)
-    .execute();
+const changesAfter = (db, position) =>
+  selectChangesAfter(db, position).select('complexId').limit(BATCH).execute();
 
 const listedComplexesAfter = (db, complexId) =>
   db

@@ -3,6 +3,7 @@
 // edit at once. It never waits for a backlog, such as the daily refresh leaves.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { oldestShownUpdate } from '../../domain/discount.js';
+import { selectChangesAfter } from '../figures/changeLog.js';
 import { isPublic, selectListings } from '../figures/listingQuery.js';
 import { createBargainIndex } from './bargainIndex.js';
 
@@ -14,17 +15,8 @@ const FIRST_BATCH = 5000;
 const SWEEP_BATCH = 2000;
 const CATCH_UP_MS = 250;
 
-const changesAfter = (db, { version, listingId }, limit) =>
-  db
-    .selectFrom('listingFigures')
-    .select(['version', 'listingId', 'cheap'])
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('version', 'listingId'), '>', tuple(version, listingId)),
-    )
-    .orderBy('version')
-    .orderBy('listingId')
-    .limit(limit)
-    .execute();
+const changesAfter = (db, position, limit) =>
+  selectChangesAfter(db, position).select('cheap').limit(limit).execute();
 
 const bargainsAmong = ({ db, clock }, changes) => {
   const ids = changes.filter(row => row.cheap).map(row => row.listingId);
